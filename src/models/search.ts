@@ -1,0 +1,50 @@
+/** Case- and accent-insensitive matching of reports and trails. */
+
+import weakMemoize from '@emotion/weak-memoize';
+
+import { foldText } from '../utils';
+import type { Report } from './report';
+import type { ReportList } from './reportList';
+import { foldTrailName, type TrailSummary } from './trail';
+
+const MAX_SUGGESTION_COUNT = 8;
+const WORD_SEPARATORS = /[-/(]/g;
+
+// Folded text has no line breaks, so a query cannot match across the two fields.
+const getSearchableText = weakMemoize(
+    (report: Report): string =>
+        `${foldTrailName(report.trailName)}\n${foldText(report.note ?? '')}`,
+);
+
+export function searchReports(reports: ReportList, query: string): ReportList {
+    const foldedQuery = foldText(query);
+    if (foldedQuery === '') return reports;
+    return reports.filter((report) => getSearchableText(report).includes(foldedQuery));
+}
+
+export function searchTrails(trails: readonly TrailSummary[], query: string): TrailSummary[] {
+    const foldedQuery = foldText(query);
+    return trails.filter((trail) => trail.foldedName.includes(foldedQuery));
+}
+
+function hasWordStartingWith(text: string, prefix: string): boolean {
+    return ` ${text}`.replace(WORD_SEPARATORS, ' ').includes(` ${prefix}`);
+}
+
+/** Returns trails that match `query`: word starts first, then the most recently logged. */
+export function suggestTrails(trails: readonly TrailSummary[], query: string): TrailSummary[] {
+    const foldedQuery = foldText(query);
+    const matches = searchTrails(trails, query).sort(
+        (first, second) => second.lastLoggedAt - first.lastLoggedAt,
+    );
+    const wordStartMatches: TrailSummary[] = [];
+    const otherMatches: TrailSummary[] = [];
+    for (const trail of matches) {
+        const group = hasWordStartingWith(trail.foldedName, foldedQuery)
+            ? wordStartMatches
+            : otherMatches;
+        group.push(trail);
+        if (wordStartMatches.length === MAX_SUGGESTION_COUNT) break;
+    }
+    return [...wordStartMatches, ...otherMatches].slice(0, MAX_SUGGESTION_COUNT);
+}

@@ -1,0 +1,68 @@
+/** Trails, derived from the report list. */
+
+import memoize from '@emotion/memoize';
+import weakMemoize from '@emotion/weak-memoize';
+
+import { compareText, foldText, getMonthIndex, type CalendarDate } from '../utils';
+import type { Condition } from './condition';
+import type { ReportList } from './reportList';
+
+export interface TrailSummary {
+    trailKey: string;
+    displayName: string;
+    /** `displayName` after `foldText`, for sorting and search. */
+    foldedName: string;
+    count: number;
+    lastDate: CalendarDate;
+    lastCondition: Condition;
+    /** The greatest createdAt, which a backdated report can hold. */
+    lastLoggedAt: number;
+}
+
+export const foldTrailName = memoize(foldText);
+
+/** Returns one summary per trail, ordered by latest report. Computed once per list. */
+export const summarizeTrails = weakMemoize((reports: ReportList): readonly TrailSummary[] => {
+    const summariesByKey = new Map<string, TrailSummary>();
+    for (const report of reports) {
+        const summary = summariesByKey.get(report.trailKey);
+        if (summary) {
+            summary.count += 1;
+            if (report.createdAt > summary.lastLoggedAt) summary.lastLoggedAt = report.createdAt;
+        } else {
+            // The list is sorted, so a trail's first report is its latest.
+            summariesByKey.set(report.trailKey, {
+                trailKey: report.trailKey,
+                displayName: report.trailName,
+                foldedName: foldTrailName(report.trailName),
+                count: 1,
+                lastDate: report.date,
+                lastCondition: report.condition,
+                lastLoggedAt: report.createdAt,
+            });
+        }
+    }
+    return [...summariesByKey.values()];
+});
+
+export function sortTrailsByName(trails: readonly TrailSummary[]): TrailSummary[] {
+    return [...trails].sort(
+        (first, second) =>
+            compareText(first.foldedName, second.foldedName) ||
+            compareText(first.trailKey, second.trailKey),
+    );
+}
+
+/** A null `trailKey` keeps every report. */
+export function filterReportsByTrail(reports: ReportList, trailKey: string | null): ReportList {
+    return trailKey === null ? reports : reports.filter((report) => report.trailKey === trailKey);
+}
+
+/** For January through December, the latest condition logged in that month of any year. */
+export function getMonthlyConditions(reports: ReportList): (Condition | null)[] {
+    const conditions = new Array<Condition | null>(12).fill(null);
+    for (const report of reports) {
+        conditions[getMonthIndex(report.date)] ??= report.condition;
+    }
+    return conditions;
+}

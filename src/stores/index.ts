@@ -1,0 +1,2 @@
+export type { JournalState } from './journalState';
+export { createJournalStore, type JournalActions, type JournalStore } from './journalStore';

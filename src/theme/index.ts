@@ -1,0 +1,6 @@
+export * from './colors';
+export * from './conditions';
+export * from './metrics';
+export * from './scene';
+export * from './surfaces';
+export * from './typography';

@@ -1,0 +1,75 @@
+/** Calendar dates as YYYY-MM-DD strings, which no time zone change can shift. */
+
+export type CalendarDate = string;
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+
+const CALENDAR_DATE_PATTERN = /^[1-9]\d{3}-\d{2}-\d{2}$/;
+
+/** Rejects dates that match the pattern but do not exist, such as 2026-02-30. */
+export function isCalendarDate(text: string): boolean {
+    return (
+        CALENDAR_DATE_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(8))
+    );
+}
+
+/**
+ * Returns the date at `timestamp` in the system's current time zone. Hermes' `Date` keeps the
+ * zone from launch, whereas a new formatter reads the system's, so do not cache the formatter.
+ */
+export function getLocalDate(timestamp: number): CalendarDate {
+    const formatter = new Intl.DateTimeFormat('en-US', {
+        year: 'numeric',
+        month: '2-digit',
+        day: '2-digit',
+    });
+    const [month, day, year] = formatter.format(timestamp).split('/');
+    return `${year}-${month}-${day}`;
+}
+
+export function getToday(): CalendarDate {
+    return getLocalDate(Date.now());
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+    return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Returns 0 for January through 11 for December. */
+export function getMonthIndex(date: CalendarDate): number {
+    return Number(date.slice(5, 7)) - 1;
+}
+
+export function isInSameMonth(first: CalendarDate, second: CalendarDate): boolean {
+    return first.slice(0, 7) === second.slice(0, 7);
+}
+
+/** Midnight falls on a minute boundary in every time zone, clock changes included. */
+export function getDelayToNextMinute(): number {
+    return MINUTE_MS - (Date.now() % MINUTE_MS);
+}
+
+/** Binary search through `getLocalDate`, because `Date`'s own UTC offset can be stale. */
+function findStartOfLocalDay(date: CalendarDate): number {
+    let low = Date.parse(date) - DAY_MS;
+    let high = Date.parse(date) + DAY_MS;
+    while (high - low > MINUTE_MS) {
+        const middle = Math.floor((low + high) / 2 / MINUTE_MS) * MINUTE_MS;
+        if (getLocalDate(middle) < date) {
+            low = middle;
+        } else {
+            high = middle;
+        }
+    }
+    return high;
+}
+
+export function getLocalMidday(date: CalendarDate): Date {
+    return new Date(findStartOfLocalDay(date) + 12 * HOUR_MS);
+}
+
+export function getEndOfLocalDay(date: CalendarDate): Date {
+    return new Date(findStartOfLocalDay(addCalendarDays(date, 1)) - 1);
+}
