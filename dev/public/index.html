@@ -1,0 +1,33 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+        <title>Cairnbook</title>
+        <link rel="icon" href="/favicon.png" />
+        <style>
+            html,
+            body,
+            #root {
+                height: 100%;
+            }
+            html {
+                color-scheme: dark;
+                background: #09090b;
+            }
+            body {
+                overflow: hidden;
+            }
+            #root {
+                display: flex;
+            }
+            * {
+                scrollbar-width: none;
+                text-rendering: geometricPrecision;
+            }
+        </style>
+    </head>
+    <body>
+        <div id="root"></div>
+    </body>
+</html>

@@ -1,0 +1,109 @@
+/** The frame of every screen: header, content, notices, and the main action pinned below. */
+
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { gap, maxFontScales, palette, sizes } from '../../theme';
+import IconButton from './IconButton';
+import Typography from './Typography';
+
+interface ScreenLayoutProps {
+    title: string;
+    /** Secondary text at the end of the header, such as a count. */
+    subtitle?: string;
+    onBack?: () => void;
+    notices?: ReactNode;
+    mainAction?: ReactNode;
+    children: ReactNode;
+}
+
+export default function ScreenLayout({
+    title,
+    subtitle,
+    onBack,
+    notices,
+    mainAction,
+    children,
+}: ScreenLayoutProps) {
+    const insets = useSafeAreaInsets();
+    // Undefined outside the tabs. It includes the bottom inset.
+    const tabBarHeight = use(BottomTabBarHeightContext);
+    const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
+    // The keyboard covers what lies below the screen, so sticky views rise by that much less.
+    const stickyOffset = { opened: tabBarHeight ?? insets.bottom };
+
+    return (
+        <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
+            <View style={[styles.header, onBack && styles.headerWithBack]}>
+                {onBack && (
+                    <IconButton
+                        icon="chevron-back"
+                        label="Back"
+                        color={palette.textStrong}
+                        size={26}
+                        onPress={onBack}
+                    />
+                )}
+                <Typography
+                    variant="title"
+                    role="heading"
+                    maxFontSizeMultiplier={maxFontScales.title}
+                >
+                    {title}
+                </Typography>
+                {subtitle !== undefined && (
+                    <Typography
+                        variant="caption"
+                        color={palette.textMuted}
+                        maxFontSizeMultiplier={maxFontScales.pinned}
+                        style={styles.subtitle}
+                    >
+                        {subtitle}
+                    </Typography>
+                )}
+            </View>
+            <View style={styles.content}>
+                {children}
+                <KeyboardStickyView offset={stickyOffset} style={styles.notices}>
+                    {notices}
+                </KeyboardStickyView>
+            </View>
+            {mainAction && (
+                <KeyboardStickyView offset={stickyOffset} style={styles.footer}>
+                    {mainAction}
+                </KeyboardStickyView>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1, backgroundColor: palette.page },
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        minHeight: sizes.minTouchTarget,
+        marginVertical: gap.sm,
+        paddingHorizontal: gap.md,
+    },
+    headerWithBack: { paddingLeft: gap.xs },
+    subtitle: { flex: 1, marginLeft: gap.sm, textAlign: 'right' },
+    content: { flex: 1 },
+    notices: {
+        position: 'absolute',
+        left: gap.md,
+        right: gap.md,
+        bottom: gap.sm,
+        gap: gap.sm,
+        pointerEvents: 'box-none',
+    },
+    footer: {
+        paddingHorizontal: gap.md,
+        paddingTop: gap.sm,
+        paddingBottom: 12,
+        backgroundColor: palette.page,
+    },
+});

@@ -1,0 +1,13 @@
+export { default as Button } from './Button';
+export { default as Chip } from './Chip';
+export { default as ConfirmDialog } from './ConfirmDialog';
+export { default as DateDisplay } from './DateDisplay';
+export { default as EmptyState } from './EmptyState';
+export { default as Icon, type IconName } from './Icon';
+export { default as IconButton } from './IconButton';
+export { default as Message } from './Message';
+export { default as Notice } from './Notice';
+export { default as ScreenLayout } from './ScreenLayout';
+export { default as TextField } from './TextField';
+export { default as Touchable } from './Touchable';
+export { default as Typography } from './Typography';

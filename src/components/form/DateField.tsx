@@ -1,0 +1,53 @@
+/** The device's date picker, with shortcuts for today and yesterday. */
+
+import { StyleSheet, View } from 'react-native';
+
+import { useDevice, type ReportFormState } from '../../hooks';
+import { gap } from '../../theme';
+import { addCalendarDays, type CalendarDate } from '../../utils';
+import { Chip } from '../common';
+import FormField from './FormField';
+
+interface DateFieldProps {
+    form: ReportFormState;
+}
+
+export default function DateField({ form }: DateFieldProps) {
+    const { DatePicker } = useDevice();
+    const { today } = form;
+    const yesterday = addCalendarDays(today, -1);
+    const date = form.draft.date ?? today;
+
+    function selectDate(selectedDate: CalendarDate): void {
+        form.updateDraft({ date: selectedDate });
+        form.touchFields('trailName');
+    }
+
+    return (
+        <FormField label="Date" error={form.getVisibleError('date')}>
+            <View style={styles.row}>
+                <View style={styles.picker}>
+                    <DatePicker value={date} maximumDate={today} onChange={selectDate} />
+                </View>
+                <View style={styles.shortcuts}>
+                    <Chip
+                        label="Today"
+                        isSelected={date === today}
+                        onPress={() => selectDate(today)}
+                    />
+                    <Chip
+                        label="Yesterday"
+                        isSelected={date === yesterday}
+                        onPress={() => selectDate(yesterday)}
+                    />
+                </View>
+            </View>
+        </FormField>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: gap.sm },
+    picker: { flexGrow: 1 },
+    shortcuts: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: gap.sm },
+});

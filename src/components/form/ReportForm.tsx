@@ -1,0 +1,77 @@
+/** The fields that Add Report and Edit Report share. */
+
+import type { Ref } from 'react';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import type { ReportFormState } from '../../hooks';
+import { CONDITIONS, MAX_NOTE_LENGTH, type Condition, type TrailSummary } from '../../models';
+import { gap, sizes } from '../../theme';
+import { TextField } from '../common';
+import ConditionChip from './ConditionChip';
+import DateField from './DateField';
+import FormField from './FormField';
+import TrailNameField from './TrailNameField';
+
+// Keeps the caret above Save, which sits on top of the keyboard.
+const CARET_BOTTOM_OFFSET = sizes.buttonHeight + gap.xxl;
+
+interface ReportFormProps {
+    form: ReportFormState;
+    trails: readonly TrailSummary[];
+    trailNameRef?: Ref<TextInput>;
+}
+
+export default function ReportForm({ form, trails, trailNameRef }: ReportFormProps) {
+    const noteError = form.getVisibleError('note');
+
+    function selectCondition(condition: Condition): void {
+        form.updateDraft({ condition });
+        form.touchFields('trailName');
+        Keyboard.dismiss();
+    }
+
+    return (
+        <KeyboardAwareScrollView
+            bottomOffset={CARET_BOTTOM_OFFSET}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+        >
+            <TrailNameField form={form} trails={trails} inputRef={trailNameRef} />
+            <DateField form={form} />
+            <FormField label="Condition" error={form.getVisibleError('condition')}>
+                <View role="radiogroup" aria-label="Condition" style={styles.conditions}>
+                    {CONDITIONS.map((condition) => (
+                        <ConditionChip
+                            key={condition}
+                            condition={condition}
+                            isSelected={condition === form.draft.condition}
+                            onPress={() => selectCondition(condition)}
+                        />
+                    ))}
+                </View>
+            </FormField>
+            <FormField
+                label="Note"
+                isOptional
+                error={noteError}
+                counter={{ length: form.lengths.note, maxLength: MAX_NOTE_LENGTH }}
+            >
+                <TextField
+                    multiline
+                    aria-label="Note"
+                    placeholder="Any hazards? Fallen trees, washouts, deep crossings…"
+                    value={form.draft.note}
+                    hasError={noteError !== undefined}
+                    onChangeText={(note) => form.updateDraft({ note })}
+                    onFocus={() => form.touchFields('trailName', 'condition')}
+                />
+            </FormField>
+        </KeyboardAwareScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: { paddingHorizontal: gap.md, paddingTop: gap.xs },
+    conditions: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.sm },
+});

@@ -1,0 +1,2 @@
+export { default as ReportForm } from './ReportForm';
+export { default as SaveButton } from './SaveButton';

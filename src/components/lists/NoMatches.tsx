@@ -1,0 +1,20 @@
+/** What a list shows when its search finds nothing. */
+
+import { useAnnouncement } from '../../hooks';
+import { Button, EmptyState } from '../common';
+
+interface NoMatchesProps {
+    pluralNoun: 'reports' | 'trails';
+    query: string;
+    onClear: () => void;
+}
+
+export default function NoMatches({ pluralNoun, query, onClear }: NoMatchesProps) {
+    const title = `No ${pluralNoun} match '${query.trim()}'`;
+    useAnnouncement(title);
+    return (
+        <EmptyState title={title} description="Check the spelling, or try fewer words.">
+            <Button label="Clear" variant="secondary" onPress={onClear} />
+        </EmptyState>
+    );
+}

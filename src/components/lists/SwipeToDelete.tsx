@@ -1,0 +1,95 @@
+/**
+ * Deletes a row when it is swiped left. It uses a pan gesture directly, because
+ * ReanimatedSwipeable cannot reject a mostly vertical drag and accepts a short, fast one.
+ */
+
+import { useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { maxFontScales, palette, radius, sizes } from '../../theme';
+import { Icon, Typography } from '../common';
+
+const ACTIVATION_DISTANCE = 14;
+const DELETE_DISTANCE = 96;
+const SLIDE_TIMING = { duration: 140 };
+
+interface SwipeToDeleteProps {
+    itemId: string;
+    /** The row slides back if this resolves to false. */
+    onDelete: (itemId: string) => Promise<boolean>;
+    children: ReactNode;
+}
+
+export default function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps) {
+    const offsetX = useSharedValue(0);
+
+    // The list recycles this component for other items.
+    useLayoutEffect(() => offsetX.set(0), [itemId, offsetX]);
+
+    const panGesture = useMemo(() => {
+        async function deleteItem(): Promise<void> {
+            const isDeleted = await onDelete(itemId);
+            if (!isDeleted) offsetX.set(withTiming(0, SLIDE_TIMING));
+        }
+
+        return Gesture.Pan()
+            .activeOffsetX(-ACTIVATION_DISTANCE)
+            .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+            .onUpdate(({ translationX }) => offsetX.set(Math.min(translationX, 0)))
+            .onEnd(({ translationX, translationY }, isReleased) => {
+                const isDeliberate =
+                    -translationX > Math.max(DELETE_DISTANCE, Math.abs(translationY));
+                if (isReleased && isDeliberate) {
+                    offsetX.set(
+                        withTiming(-sizes.maxContentWidth, SLIDE_TIMING, () =>
+                            scheduleOnRN(deleteItem),
+                        ),
+                    );
+                } else {
+                    offsetX.set(withTiming(0, SLIDE_TIMING));
+                }
+            });
+    }, [itemId, onDelete, offsetX]);
+
+    const actionStyle = useAnimatedStyle(() => ({
+        opacity: Math.min(-offsetX.get() / DELETE_DISTANCE, 1),
+    }));
+    const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
+
+    return (
+        <GestureDetector gesture={panGesture} touchAction="pan-y">
+            <View collapsable={false}>
+                <Animated.View
+                    aria-hidden
+                    style={[StyleSheet.absoluteFill, styles.action, actionStyle]}
+                >
+                    <View style={styles.actionLabel}>
+                        <Icon name="trash" color={palette.textStrong} size={22} />
+                        <Typography
+                            variant="captionBold"
+                            maxFontSizeMultiplier={maxFontScales.pinned}
+                        >
+                            Delete
+                        </Typography>
+                    </View>
+                </Animated.View>
+                <Animated.View style={[styles.row, rowStyle]}>{children}</Animated.View>
+            </View>
+        </GestureDetector>
+    );
+}
+
+const styles = StyleSheet.create({
+    action: {
+        alignItems: 'flex-end',
+        justifyContent: 'center',
+        borderRadius: radius.card,
+        backgroundColor: palette.dangerSurface,
+    },
+    actionLabel: { alignItems: 'center', width: DELETE_DISTANCE },
+    // Opaque, so that the action does not show through a pressed row.
+    row: { borderRadius: radius.card, backgroundColor: palette.page },
+});

@@ -1,0 +1,26 @@
+/** A FlashList with the app's settings. Change its `key` to start again from the top. */
+
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { gap, sizes } from '../../theme';
+
+// When enabled, it keeps a row that is added at the top out of view.
+const VISIBLE_CONTENT_POSITION = { disabled: true };
+
+export default function VirtualList<Item>(listProps: FlashListProps<Item>) {
+    return (
+        <FlashList
+            {...listProps}
+            maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+            keyboardShouldPersistTaps="handled"
+            onScrollBeginDrag={Keyboard.dismiss}
+            contentContainerStyle={styles.content}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    // Lets the last row scroll clear of a snackbar.
+    content: { paddingBottom: sizes.buttonHeight + gap.sm },
+});

@@ -1,0 +1,24 @@
+/** The date field as a button, which closes the keyboard and opens a native picker. */
+
+import { Keyboard } from 'react-native';
+
+import { DateDisplay, Touchable } from '../components';
+import { formatDate, type CalendarDate } from '../utils';
+
+interface DatePickerButtonProps {
+    date: CalendarDate;
+    onOpen: () => void;
+}
+
+export default function DatePickerButton({ date, onOpen }: DatePickerButtonProps) {
+    function openPicker(): void {
+        Keyboard.dismiss();
+        onOpen();
+    }
+
+    return (
+        <Touchable aria-label="Date" aria-valuetext={formatDate(date, 'full')} onPress={openPicker}>
+            <DateDisplay date={date} />
+        </Touchable>
+    );
+}

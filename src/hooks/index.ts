@@ -1,0 +1,11 @@
+export { useAnnouncement } from './useAnnouncement';
+export { useAppLifecycle } from './useAppLifecycle';
+export { useDebouncedQuery } from './useDebouncedQuery';
+export { DeviceContext, useDevice } from './useDevice';
+export { useFocusedReports } from './useFocusedReports';
+export { useIncreaseProgress } from './useIncreaseProgress';
+export { JournalStoreContext, useJournal, useJournalActions } from './useJournal';
+export { useLeaveConfirmation } from './useLeaveConfirmation';
+export { useReportForm, type ReportFormState } from './useReportForm';
+export { useTapHandlers } from './useTapHandlers';
+export { useToday } from './useToday';

@@ -1,0 +1,30 @@
+/** Route names and their parameters. */
+
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ReportDraft } from '../models';
+
+export type StackRoutes = {
+    Tabs: undefined;
+    EditReport: { reportId: string };
+};
+
+export type TabRoutes = {
+    Dashboard: undefined;
+    /** `prefill` is merged into the draft, whose other fields keep their values. */
+    AddReport: { prefill: Partial<ReportDraft> } | undefined;
+    Reports: undefined;
+    Trails: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+    StackRoutes,
+    Name
+>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+    BottomTabScreenProps<TabRoutes, Name>,
+    StackScreenProps<'Tabs'>
+>;

@@ -1,0 +1,74 @@
+/** Every trail from A to Z. A row opens Reports, filtered to that trail. */
+
+import { useCallback, useMemo, useState } from 'react';
+
+import { EmptyState, ScreenLayout } from '../components';
+import { NoMatches, SearchField, TrailRow, VirtualList } from '../components/lists';
+import { useDebouncedQuery, useFocusedReports, useJournalActions, useToday } from '../hooks';
+import { searchTrails, sortTrailsByName, summarizeTrails } from '../models';
+import type { TabScreenProps } from '../navigation/routes';
+import { formatSubsetCount } from '../utils';
+import JournalNotices from './JournalNotices';
+import LogReportButton from './LogReportButton';
+
+export default function TrailsScreen({ navigation }: TabScreenProps<'Trails'>) {
+    const reports = useFocusedReports();
+    const { resetReportsView } = useJournalActions();
+    const today = useToday();
+    const [searchText, setSearchText] = useState('');
+
+    const query = useDebouncedQuery(searchText);
+    const trails = useMemo(() => sortTrailsByName(summarizeTrails(reports)), [reports]);
+    const matches = useMemo(() => searchTrails(trails, query), [trails, query]);
+
+    const openTrail = useCallback(
+        (trailKey: string) => {
+            resetReportsView(trailKey);
+            navigation.navigate('Reports');
+        },
+        [navigation, resetReportsView],
+    );
+
+    if (trails.length === 0) {
+        return (
+            <ScreenLayout
+                title="Trails"
+                notices={<JournalNotices />}
+                mainAction={<LogReportButton />}
+            >
+                <EmptyState
+                    icon="trail-sign-outline"
+                    title="No trails yet"
+                    description="Trails appear here after your first report."
+                />
+            </ScreenLayout>
+        );
+    }
+
+    return (
+        <ScreenLayout
+            title="Trails"
+            subtitle={formatSubsetCount(matches.length, trails.length, 'trail')}
+            notices={<JournalNotices />}
+        >
+            <SearchField
+                label="Search trails"
+                placeholder="Search trails"
+                value={searchText}
+                onChangeText={setSearchText}
+            />
+            {matches.length > 0 ? (
+                <VirtualList
+                    data={matches}
+                    renderItem={({ item }) => (
+                        <TrailRow trail={item} today={today} onOpen={openTrail} />
+                    )}
+                    keyExtractor={(trail) => trail.trailKey}
+                    key={query}
+                />
+            ) : (
+                <NoMatches pluralNoun="trails" query={query} onClear={() => setSearchText('')} />
+            )}
+        </ScreenLayout>
+    );
+}
