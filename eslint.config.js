@@ -75,7 +75,7 @@ module.exports = defineConfig([
             'no-restricted-syntax': [
                 'error',
                 {
-                    selector: 'ImportSpecifier[imported.name=/^use(Journal|FocusedReports)/]',
+                    selector: 'ImportSpecifier[imported.name=/^use(Focused)?Journal/]',
                     message: 'Components take props. Only screens read the store.',
                 },
                 {

@@ -25,6 +25,11 @@
                 scrollbar-width: none;
                 text-rendering: geometricPrecision;
             }
+            /* Inactive screens keep their layout, as on a phone. Otherwise lists measure zero. */
+            #root [style*='display: none'] {
+                display: flex !important;
+                visibility: hidden;
+            }
         </style>
     </head>
     <body>

@@ -2,7 +2,7 @@ export { useAnnouncement } from './useAnnouncement';
 export { useAppLifecycle } from './useAppLifecycle';
 export { useDebouncedQuery } from './useDebouncedQuery';
 export { DeviceContext, useDevice } from './useDevice';
-export { useFocusedReports } from './useFocusedReports';
+export { useFocusedJournal } from './useFocusedJournal';
 export { useIncreaseProgress } from './useIncreaseProgress';
 export { JournalStoreContext, useJournal, useJournalActions } from './useJournal';
 export { useLeaveConfirmation } from './useLeaveConfirmation';

@@ -3,23 +3,25 @@
 import { useRef } from 'react';
 import type { PressableProps } from 'react-native';
 
-const MAX_TAP_DISTANCE = 12;
+const MAX_TAP_DISTANCE = 14;
 
-export function useTapHandlers(onTap: () => void): Pick<PressableProps, 'onPressIn' | 'onPress'> {
-    const startPoint = useRef<{ x: number; y: number } | null>(null);
+type TapHandlers = Pick<PressableProps, 'onStartShouldSetResponderCapture' | 'onPress'>;
+
+export function useTapHandlers(onTap: () => void): TapHandlers {
+    const startPoint = useRef({ x: 0, y: 0 });
     return {
-        onPressIn: ({ nativeEvent }) => {
+        // Unlike onPressIn, this is never delayed, so it sees where even a fast drag began.
+        onStartShouldSetResponderCapture: ({ nativeEvent }) => {
             startPoint.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
+            return false;
         },
         onPress: ({ nativeEvent }) => {
-            const start = startPoint.current;
-            startPoint.current = null;
-            // A screen reader's press has no preceding onPressIn.
-            const isDrag =
-                start !== null &&
-                Math.hypot(nativeEvent.pageX - start.x, nativeEvent.pageY - start.y) >
-                    MAX_TAP_DISTANCE;
-            if (!isDrag) onTap();
+            const { x, y } = startPoint.current;
+            // A press from a keyboard or a screen reader has no coordinates.
+            const distance = nativeEvent.pageY
+                ? Math.hypot(nativeEvent.pageX - x, nativeEvent.pageY - y)
+                : 0;
+            if (distance <= MAX_TAP_DISTANCE) onTap();
         },
     };
 }

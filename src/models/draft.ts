@@ -25,7 +25,7 @@ export interface ReportDraft {
 
 export type DraftField = keyof ReportDraft;
 
-export type DraftErrors = Partial<Record<DraftField, string>>;
+type DraftErrors = Partial<Record<DraftField, string>>;
 
 export interface DraftValidation {
     errors: DraftErrors;

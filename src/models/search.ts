@@ -8,7 +8,7 @@ import type { ReportList } from './reportList';
 import { foldTrailName, type TrailSummary } from './trail';
 
 const MAX_SUGGESTION_COUNT = 8;
-const WORD_SEPARATORS = /[-/(]/g;
+const WORD_SEPARATORS = [' ', '-', '/', '('];
 
 // Folded text has no line breaks, so a query cannot match across the two fields.
 const getSearchableText = weakMemoize(
@@ -28,7 +28,10 @@ export function searchTrails(trails: readonly TrailSummary[], query: string): Tr
 }
 
 function hasWordStartingWith(text: string, prefix: string): boolean {
-    return ` ${text}`.replace(WORD_SEPARATORS, ' ').includes(` ${prefix}`);
+    return (
+        text.startsWith(prefix) ||
+        WORD_SEPARATORS.some((separator) => text.includes(separator + prefix))
+    );
 }
 
 /** Returns trails that match `query`: word starts first, then the most recently logged. */

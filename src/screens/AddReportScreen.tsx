@@ -6,13 +6,13 @@ import { Keyboard, type TextInput } from 'react-native';
 
 import { ScreenLayout } from '../components';
 import { ReportForm, SaveButton } from '../components/form';
-import { useFocusedReports, useJournalActions, useReportForm } from '../hooks';
+import { useFocusedJournal, useJournalActions, useReportForm } from '../hooks';
 import { EMPTY_DRAFT, summarizeTrails, type ReportFields } from '../models';
 import type { TabScreenProps } from '../navigation/routes';
 import JournalNotices from './JournalNotices';
 
 export default function AddReportScreen({ navigation, route }: TabScreenProps<'AddReport'>) {
-    const trails = summarizeTrails(useFocusedReports());
+    const trails = summarizeTrails(useFocusedJournal((state) => state.reports));
     const { addReport } = useJournalActions();
     const form = useReportForm(EMPTY_DRAFT);
     const trailNameRef = useRef<TextInput>(null);

@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CairnCounter, Message, RecentReports, ScreenLayout } from '../components';
-import { useFocusedReports, useJournalActions, useToday } from '../hooks';
+import { useFocusedJournal, useJournalActions, useToday } from '../hooks';
 import { countReportsOnDate } from '../models';
 import type { TabScreenProps } from '../navigation/routes';
 import { gap } from '../theme';
@@ -13,7 +13,7 @@ import JournalNotices from './JournalNotices';
 import LogReportButton from './LogReportButton';
 
 export default function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
-    const reports = useFocusedReports();
+    const reports = useFocusedJournal((state) => state.reports);
     const today = useToday();
     const { deleteReport, resetReportsView } = useJournalActions();
 

@@ -10,13 +10,7 @@ import {
     TrailFilterChip,
     YearStrip,
 } from '../components/lists';
-import {
-    useDebouncedQuery,
-    useFocusedReports,
-    useJournal,
-    useJournalActions,
-    useToday,
-} from '../hooks';
+import { useDebouncedQuery, useFocusedJournal, useJournalActions, useToday } from '../hooks';
 import { filterReportsByTrail, searchReports } from '../models';
 import type { TabScreenProps } from '../navigation/routes';
 import { formatSubsetCount } from '../utils';
@@ -24,10 +18,10 @@ import JournalNotices from './JournalNotices';
 import LogReportButton from './LogReportButton';
 
 export default function ReportsScreen({ navigation }: TabScreenProps<'Reports'>) {
-    const reports = useFocusedReports();
-    const searchText = useJournal((state) => state.searchText);
-    const trailFilter = useJournal((state) => state.trailFilter);
-    const viewResetCount = useJournal((state) => state.viewResetCount);
+    const reports = useFocusedJournal((state) => state.reports);
+    const searchText = useFocusedJournal((state) => state.searchText);
+    const trailFilter = useFocusedJournal((state) => state.trailFilter);
+    const viewResetCount = useFocusedJournal((state) => state.viewResetCount);
     const { setSearchText, clearTrailFilter, deleteReport } = useJournalActions();
     const today = useToday();
 

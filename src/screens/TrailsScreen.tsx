@@ -4,7 +4,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { EmptyState, ScreenLayout } from '../components';
 import { NoMatches, SearchField, TrailRow, VirtualList } from '../components/lists';
-import { useDebouncedQuery, useFocusedReports, useJournalActions, useToday } from '../hooks';
+import { useDebouncedQuery, useFocusedJournal, useJournalActions, useToday } from '../hooks';
 import { searchTrails, sortTrailsByName, summarizeTrails } from '../models';
 import type { TabScreenProps } from '../navigation/routes';
 import { formatSubsetCount } from '../utils';
@@ -12,7 +12,7 @@ import JournalNotices from './JournalNotices';
 import LogReportButton from './LogReportButton';
 
 export default function TrailsScreen({ navigation }: TabScreenProps<'Trails'>) {
-    const reports = useFocusedReports();
+    const reports = useFocusedJournal((state) => state.reports);
     const { resetReportsView } = useJournalActions();
     const today = useToday();
     const [searchText, setSearchText] = useState('');

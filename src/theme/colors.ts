@@ -1,4 +1,4 @@
-/** Interface colours. Every text colour reaches 4.5:1 on every surface colour. */
+/** Interface colours. */
 
 export const palette = {
     page: '#09090b',

@@ -3,7 +3,7 @@ export { default as Chip } from './Chip';
 export { default as ConfirmDialog } from './ConfirmDialog';
 export { default as DateDisplay } from './DateDisplay';
 export { default as EmptyState } from './EmptyState';
-export { default as Icon, type IconName } from './Icon';
+export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';
 export { default as Message } from './Message';
 export { default as Notice } from './Notice';

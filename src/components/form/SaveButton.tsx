@@ -18,19 +18,24 @@ export default function SaveButton({ form, onSave }: SaveButtonProps) {
     }
 
     return (
-        <Pressable accessible={false} tabIndex={-1} onPress={showErrors} style={styles.container}>
-            <View style={!form.isValid && styles.passThrough}>
-                <Button
-                    label="Save"
-                    isDisabled={!form.isValid}
-                    onPress={() => form.submitForm(onSave)}
+        <View style={styles.container}>
+            <Button
+                label="Save"
+                isDisabled={!form.isValid}
+                onPress={() => form.submitForm(onSave)}
+            />
+            {!form.isValid && (
+                <Pressable
+                    aria-hidden
+                    tabIndex={-1}
+                    onPress={showErrors}
+                    style={StyleSheet.absoluteFill}
                 />
-            </View>
-        </Pressable>
+            )}
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
     container: { flexGrow: 1 },
-    passThrough: { pointerEvents: 'none' },
 });

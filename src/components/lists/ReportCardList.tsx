@@ -45,7 +45,7 @@ export default memo(function ReportCardList({
                             {formatDate(report.date, 'month')}
                         </Typography>
                     )}
-                    <SwipeToDelete itemId={report.id} onDelete={onDelete}>
+                    <SwipeToDelete item={report} onDelete={onDelete}>
                         <ReportCard
                             report={report}
                             today={today}

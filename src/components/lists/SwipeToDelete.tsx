@@ -17,21 +17,21 @@ const DELETE_DISTANCE = 96;
 const SLIDE_TIMING = { duration: 140 };
 
 interface SwipeToDeleteProps {
-    itemId: string;
+    item: { id: string };
     /** The row slides back if this resolves to false. */
     onDelete: (itemId: string) => Promise<boolean>;
     children: ReactNode;
 }
 
-export default function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps) {
+export default function SwipeToDelete({ item, onDelete, children }: SwipeToDeleteProps) {
     const offsetX = useSharedValue(0);
 
-    // The list recycles this component for other items.
-    useLayoutEffect(() => offsetX.set(0), [itemId, offsetX]);
+    // The list recycles this component for other items, and Undo restores an item as a new object.
+    useLayoutEffect(() => offsetX.set(0), [item, offsetX]);
 
     const panGesture = useMemo(() => {
         async function deleteItem(): Promise<void> {
-            const isDeleted = await onDelete(itemId);
+            const isDeleted = await onDelete(item.id);
             if (!isDeleted) offsetX.set(withTiming(0, SLIDE_TIMING));
         }
 
@@ -52,7 +52,7 @@ export default function SwipeToDelete({ itemId, onDelete, children }: SwipeToDel
                     offsetX.set(withTiming(0, SLIDE_TIMING));
                 }
             });
-    }, [itemId, onDelete, offsetX]);
+    }, [item, onDelete, offsetX]);
 
     const actionStyle = useAnimatedStyle(() => ({
         opacity: Math.min(-offsetX.get() / DELETE_DISTANCE, 1),

@@ -1,0 +1,40 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { flushPromises } from '../support/journal';
+import { createMemoryStorage } from '../support/memoryStorage';
+import { fillNewReport, pressButton, pressElement, renderApp } from '../support/renderApp';
+import { buildReport, buildReports } from '../support/reports';
+
+const { announceForAccessibility } = AccessibilityInfo;
+
+test('the cairn is one sentence', async () => {
+    const reports = [...buildReports(85, { date: '2026-01-01' }), ...buildReports(2)];
+    await renderApp(createMemoryStorage({ reports }));
+    expect(screen.getByRole('img', { name: '87 reports, 2 today' })).toBeOnTheScreen();
+});
+
+test('a card has a Delete action', async () => {
+    await renderApp(createMemoryStorage({ reports: [buildReport()] }));
+    await pressElement(screen.getByTestId('tab-reports'));
+    fireEvent(screen.getByTestId('report-card'), 'accessibilityAction', {
+        nativeEvent: { actionName: 'delete' },
+    });
+    await act(flushPromises);
+    expect(screen.getByText('Your logbook is empty')).toBeOnTheScreen();
+    expect(announceForAccessibility).toHaveBeenCalledWith('Report deleted');
+});
+
+test('a save is announced', async () => {
+    await renderApp(createMemoryStorage());
+    await fillNewReport();
+    await pressButton('Save');
+    expect(announceForAccessibility.mock.calls).toEqual([['Report saved']]);
+});
+
+test('a field error is announced', async () => {
+    await renderApp(createMemoryStorage());
+    await pressElement(screen.getByTestId('quick-add'));
+    fireEvent(screen.getByLabelText('Trail name'), 'blur');
+    expect(announceForAccessibility).toHaveBeenCalledWith('Trail name: Enter a trail name');
+});

@@ -1,0 +1,101 @@
+/** Drives the preview through its stable handles. */
+
+import { expect } from '@playwright/test';
+
+export class AppDriver {
+    constructor(page) {
+        this.page = page;
+    }
+
+    /** Stores `values` unless the journal already exists, so that a reload keeps its changes. */
+    async openApp(values = {}, query = '') {
+        await this.page.addInitScript((entries) => {
+            if (localStorage.length > 0) return;
+            for (const [key, value] of entries) localStorage.setItem(key, JSON.stringify(value));
+        }, Object.entries(values));
+        await this.page.goto(`/${query}`);
+        await expect(
+            this.page.getByRole('heading', { name: 'Cairnbook', exact: true }),
+        ).toBeVisible();
+    }
+
+    /** Hidden tabs stay mounted, so locators are limited to what is visible. */
+    getElement(testId) {
+        return this.page.getByTestId(testId).filter({ visible: true });
+    }
+
+    getText(text) {
+        return this.page.getByText(text, { exact: true }).filter({ visible: true });
+    }
+
+    getInput(name) {
+        return this.page.getByLabel(name, { exact: true }).filter({ visible: true });
+    }
+
+    getButton(name) {
+        return this.page.getByRole('button', { name, exact: true });
+    }
+
+    getRadio(name) {
+        return this.page.getByRole('radio', { name });
+    }
+
+    getCards(text = '') {
+        return this.getElement('report-card').filter({ hasText: text });
+    }
+
+    openTab(name) {
+        return this.getElement(`tab-${name}`).click();
+    }
+
+    async openTrail(trailName) {
+        await this.openTab('trails');
+        await this.getElement('trail-row').filter({ hasText: trailName }).click();
+    }
+
+    async addReport({ trailName, date, note = '' }) {
+        await this.openTab('add');
+        await this.getInput('Trail name').fill(trailName);
+        if (date) await this.getInput('Date').fill(date);
+        await this.getRadio('Muddy').click();
+        await this.getInput('Note').fill(note);
+        await this.getButton('Save').click();
+    }
+
+    async dragCard(card, { deltaX = -200, deltaY = 0 } = {}) {
+        await card.hover({ position: { x: 260, y: 15 } });
+        const { x, y } = await card.boundingBox();
+        await this.page.mouse.down();
+        await this.page.mouse.move(x + 260 + deltaX, y + 15 + deltaY, { steps: 12 });
+        await this.page.mouse.up();
+    }
+
+    setVisibility(visibilityState) {
+        return this.page.evaluate((value) => {
+            Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+            document.dispatchEvent(new Event('visibilitychange'));
+        }, visibilityState);
+    }
+
+    /** Returns a function that makes writes succeed again. */
+    async failWrites() {
+        const originalSetItem = await this.page.evaluateHandle(() => {
+            const { setItem } = Storage.prototype;
+            Storage.prototype.setItem = () => {
+                throw new Error('injected write failure');
+            };
+            return setItem;
+        });
+        return () =>
+            originalSetItem.evaluate((setItem) => void (Storage.prototype.setItem = setItem));
+    }
+
+    readStoredReports() {
+        return this.page.evaluate(() => JSON.parse(localStorage.reports ?? '[]'));
+    }
+
+    async expectCounts(total, todayCount) {
+        await expect(this.getElement('cairn-total')).toHaveText(String(total));
+        await expect(this.getElement('cairn-today')).toHaveText(`${todayCount} today`);
+    }
+}

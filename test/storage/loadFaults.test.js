@@ -1,0 +1,43 @@
+import { openJournal } from '../support/journal';
+import { createMemoryStorage } from '../support/memoryStorage';
+import { buildReport } from '../support/reports';
+
+const report = buildReport();
+
+test.each(['meta', 'reports', 'reports.1'])(
+    'a failed read of %s keeps the journal closed and writes nothing',
+    async (failingKey) => {
+        const storage = createMemoryStorage({ reports: [report, 'bad row'], 'reports.1': [] });
+        storage.shouldFailRead = (key) => key === failingKey;
+        const journal = await openJournal(storage);
+        await journal.closeUndoWindow();
+        expect(journal.getState().status).toBe('readFailed');
+        expect(storage.writtenKeys).toEqual([]);
+    },
+);
+
+test.each([{}, { meta: '{"schemaVer' }, { meta: 'null' }, { meta: { schemaVersion: 'x' } }])(
+    'reports load when meta is missing or corrupt: %j',
+    async (metaValue) => {
+        const journal = await openJournal(createMemoryStorage({ reports: [report], ...metaValue }));
+        expect(journal.getState().reports).toEqual([report]);
+    },
+);
+
+test('a newer schema keeps the journal closed and writes nothing', async () => {
+    const storage = createMemoryStorage({ meta: { schemaVersion: 2 }, reports: [{ layout: 2 }] });
+    const journal = await openJournal(storage);
+    expect(journal.getState().status).toBe('unsupportedSchema');
+    expect(storage.writtenKeys).toEqual([]);
+});
+
+test('the journal opens when every write fails', async () => {
+    const storage = createMemoryStorage({
+        reports: [report, 'bad row', buildReport({ deletedAt: 1 })],
+    });
+    storage.shouldFailWrite = () => true;
+    expect((await openJournal(storage)).getState()).toMatchObject({
+        status: 'ready',
+        reports: [report],
+    });
+});
