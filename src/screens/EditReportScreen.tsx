@@ -85,7 +85,7 @@ export default function EditReportScreen({ navigation, route }: StackScreenProps
             {step === 'confirmingDelete' && (
                 <ConfirmDialog
                     title="Delete this report?"
-                    description={`Your ${initialDraft.trailName} report will be removed from your logbook.`}
+                    description="It will be removed from your logbook."
                     confirmLabel="Delete"
                     cancelLabel="Cancel"
                     onConfirm={confirmDelete}

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: gap.xs,
         maxWidth: 280,
-        paddingHorizontal: 14,
+        paddingHorizontal: 12,
         borderRadius: radius.pill,
         borderWidth: 1,
         borderColor: palette.raised,

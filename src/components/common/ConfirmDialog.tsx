@@ -31,13 +31,11 @@ export default function ConfirmDialog({
             aria-label={title}
             onRequestClose={onCancel}
         >
-            <ScrollView
-                style={styles.backdrop}
-                contentContainerStyle={styles.content}
-                alwaysBounceVertical={false}
-            >
+            <View style={styles.backdrop}>
                 <View style={styles.dialog} onAccessibilityEscape={onCancel}>
-                    <Message title={title} description={description} />
+                    <ScrollView alwaysBounceVertical={false} style={styles.message}>
+                        <Message title={title} description={description} />
+                    </ScrollView>
                     <View style={styles.buttons}>
                         <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
                         <Button
@@ -48,15 +46,15 @@ export default function ConfirmDialog({
                         />
                     </View>
                 </View>
-            </ScrollView>
+            </View>
         </Modal>
     );
 }
 
 const styles = StyleSheet.create({
-    backdrop: { backgroundColor: palette.backdrop },
-    content: {
-        flexGrow: 1,
+    backdrop: {
+        flex: 1,
+        backgroundColor: palette.backdrop,
         alignItems: 'center',
         justifyContent: 'center',
         paddingHorizontal: gap.lg,
@@ -64,11 +62,13 @@ const styles = StyleSheet.create({
     },
     dialog: {
         ...surfaces.card,
+        flexShrink: 1,
         width: '100%',
         maxWidth: 360,
         gap: gap.lg,
         padding: gap.lg,
         borderRadius: radius.scene,
     },
+    message: { flexGrow: 0 },
     buttons: { gap: gap.sm },
 });

@@ -50,7 +50,7 @@ export default function ScreenLayout({
                 <Typography
                     variant="title"
                     role="heading"
-                    maxFontSizeMultiplier={maxFontScales.title}
+                    maxFontSizeMultiplier={maxFontScales.header}
                 >
                     {title}
                 </Typography>
@@ -58,7 +58,7 @@ export default function ScreenLayout({
                     <Typography
                         variant="caption"
                         color={palette.textMuted}
-                        maxFontSizeMultiplier={maxFontScales.pinned}
+                        maxFontSizeMultiplier={maxFontScales.header}
                         style={styles.subtitle}
                     >
                         {subtitle}

@@ -43,7 +43,7 @@ export default function TrailNameField({ form, trails, inputRef }: TrailNameFiel
                 ref={inputRef}
                 aria-label="Trail name"
                 icon="trail-sign-outline"
-                placeholder="Where did you hike?"
+                placeholder="Which trail?"
                 value={trailName}
                 hasError={error !== undefined}
                 onChangeText={(text) => form.updateDraft({ trailName: text })}

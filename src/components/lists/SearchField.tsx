@@ -39,7 +39,7 @@ export default function SearchField({ label, placeholder, value, onChangeText }:
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="search"
-                maxFontSizeMultiplier={maxFontScales.pinned}
+                maxFontSizeMultiplier={maxFontScales.header}
                 trailingControl={value !== '' && eraseButton}
             />
         </View>
