@@ -1,4 +1,4 @@
-/** Animation progress that rests at 1, and runs from 0 to 1 each time that `value` increases. */
+/** Animation progress: 1 when idle, and animated from 0 to 1 each time that `value` increases. */
 
 import { useLayoutEffect, useRef } from 'react';
 import {

@@ -1,4 +1,4 @@
-/** Holds back navigation away from a stack screen until the user confirms it. */
+/** Blocks navigation away from a stack screen until the user confirms it. */
 
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';

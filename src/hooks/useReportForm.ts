@@ -18,7 +18,8 @@ export interface ReportFormState {
     draft: ReportDraft;
     today: CalendarDate;
     lengths: DraftValidation['lengths'];
-    isValid: boolean;
+    /** Undefined when the draft is valid. */
+    firstError: string | undefined;
     isDirty: boolean;
     getVisibleError: (field: DraftField) => string | undefined;
     updateDraft: (changes: Partial<ReportDraft>) => void;
@@ -36,7 +37,7 @@ export function useReportForm(initialDraft: ReportDraft): ReportFormState {
     const [touchedFields, setTouchedFields] = useState<ReadonlySet<DraftField>>(new Set());
     // A ref, because the second tap of a double tap can arrive before the next render.
     const isSubmitting = useRef(false);
-    const { errors, lengths, fields } = validateDraft(draft, today, initialDraft.date);
+    const { errors, lengths } = validateDraft(draft, today, initialDraft.date);
 
     const updateDraft = useCallback((changes: Partial<ReportDraft>) => {
         setDraft((current) => ({ ...current, ...changes }));
@@ -74,7 +75,7 @@ export function useReportForm(initialDraft: ReportDraft): ReportFormState {
         draft,
         today,
         lengths,
-        isValid: fields !== null,
+        firstError: Object.values(errors).find(Boolean),
         isDirty: !areDraftsEqual(draft, initialDraft),
         getVisibleError,
         updateDraft,

@@ -10,7 +10,7 @@ type TapHandlers = Pick<PressableProps, 'onStartShouldSetResponderCapture' | 'on
 export function useTapHandlers(onTap: () => void): TapHandlers {
     const startPoint = useRef({ x: 0, y: 0 });
     return {
-        // Unlike onPressIn, this is never delayed, so it sees where even a fast drag began.
+        // Browsers delay onPressIn, so it can miss the start point of a fast mouse drag.
         onStartShouldSetResponderCapture: ({ nativeEvent }) => {
             startPoint.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
             return false;

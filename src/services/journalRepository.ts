@@ -74,7 +74,7 @@ export class JournalRepository {
     }
 
     private async commitShard(shard: Shard, reports: Report[]): Promise<void> {
-        // Every shard is repaired first: a duplicate left elsewhere would outlive a deletion.
+        // Every shard is repaired first: a duplicate left elsewhere would remain after a deletion.
         await this.repairShards();
         await this.writeShard(shard, reports);
     }

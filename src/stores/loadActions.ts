@@ -25,7 +25,7 @@ export function createLoadActions(context: ActionContext): LoadActions {
             context,
             reports.filter((report) => report.deletedAt !== null),
         );
-        // A full disk must not keep the journal closed. The next write repeats the repair.
+        // A full disk must not fail the load. The next write repeats the repair.
         await repository.runStartupMaintenance().catch(() => undefined);
     }
 

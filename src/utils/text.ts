@@ -42,7 +42,7 @@ export function countCodePoints(text: string): number {
     return Array.from(text).length;
 }
 
-/** Trims and composes `text`, and removes the invisible characters that pasting brings along. */
+/** Trims and composes `text`, and removes the line break hints found in pasted text. */
 export function cleanText(text: string): string {
     return text.replace(LINE_BREAK_HINTS, '').replace(/\r\n?/g, '\n').normalize('NFC').trim();
 }

@@ -1,12 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { flushPromises } from '../support/journal';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { fillNewReport, pressButton, pressElement, renderApp } from '../support/renderApp';
 import { buildReport, buildReports } from '../support/reports';
 
-const { announceForAccessibility } = AccessibilityInfo;
+function getAnnouncements() {
+    const announceMessage = Platform.select({
+        ios: AccessibilityInfo.announceForAccessibilityWithOptions,
+        android: AccessibilityInfo.announceForAccessibility,
+    });
+    return announceMessage.mock.calls.map(([message]) => message);
+}
 
 test('the cairn is one sentence', async () => {
     const reports = [...buildReports(85, { date: '2026-01-01' }), ...buildReports(2)];
@@ -22,19 +28,25 @@ test('a card has a Delete action', async () => {
     });
     await act(flushPromises);
     expect(screen.getByText('Your logbook is empty')).toBeOnTheScreen();
-    expect(announceForAccessibility).toHaveBeenCalledWith('Report deleted');
+    expect(getAnnouncements()).toEqual(['Report deleted']);
 });
 
 test('a save is announced', async () => {
     await renderApp(createMemoryStorage());
     await fillNewReport();
     await pressButton('Save');
-    expect(announceForAccessibility.mock.calls).toEqual([['Report saved']]);
+    expect(getAnnouncements()).toEqual(['Report saved']);
 });
 
 test('a field error is announced', async () => {
     await renderApp(createMemoryStorage());
     await pressElement(screen.getByTestId('quick-add'));
     fireEvent(screen.getByLabelText('Trail name'), 'blur');
-    expect(announceForAccessibility).toHaveBeenCalledWith('Trail name: Enter a trail name');
+    expect(getAnnouncements()).toEqual(['Trail name: Enter a trail name']);
+});
+
+test('a disabled Save says what is missing', async () => {
+    await renderApp(createMemoryStorage());
+    await pressElement(screen.getByTestId('quick-add'));
+    expect(screen.getByHintText('Enter a trail name')).toHaveAccessibleName('Save');
 });

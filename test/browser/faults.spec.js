@@ -2,7 +2,7 @@ import { buildReport } from '../support/reports';
 import { expect, test } from './fixtures';
 import { showReadFailure, showRenderFailure } from './screenStates';
 
-test('a failed save keeps the form, and a retry stores one report', async ({ app }) => {
+test('a failed save can be retried without typing again', async ({ app }) => {
     await app.openApp();
     const restoreWrites = await app.failWrites();
     await app.addReport({ trailName: 'Pine Ridge', note: 'Fallen branch' });
@@ -13,7 +13,7 @@ test('a failed save keeps the form, and a retry stores one report', async ({ app
     await expect(app.getCards()).toHaveText([/Pine Ridge.*Fallen branch/]);
 });
 
-test('a failed read is explained, and can be retried', async ({ app }) => {
+test('a failed read can be retried', async ({ app }) => {
     await showReadFailure(app);
     await expect(app.getText('Your journal couldn’t be opened')).toBeVisible();
     await expect(app.getElement('quick-add')).toBeHidden();

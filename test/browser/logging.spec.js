@@ -71,12 +71,17 @@ test.describe('with known trails', () => {
         await expect(app.getButton('Save')).toBeDisabled();
     });
 
-    test('a draft survives a change of tab and the background', async ({ app }) => {
+    test('a draft survives a change of tab', async ({ app }) => {
         await app.getInput('Note').fill('Half written');
         await app.openTab('trails');
+        await app.openTab('add');
+        await expect(app.getInput('Note')).toHaveValue('Half written');
+    });
+
+    test('a draft survives the background', async ({ app }) => {
+        await app.getInput('Note').fill('Half written');
         await app.setVisibility('hidden');
         await app.setVisibility('visible');
-        await app.openTab('add');
         await expect(app.getInput('Note')).toHaveValue('Half written');
     });
 
@@ -101,10 +106,15 @@ test.describe('with known trails', () => {
         await expect(app.getElement('trail-row')).toHaveCount(3);
     });
 
-    test('a save resets the form and suggests its trail first', async ({ app, page }) => {
-        await app.addReport({ trailName: 'Wolf Hollow', date: '2026-01-01', note: 'Ice' });
+    test('the last trail saved is suggested first', async ({ app }) => {
+        await app.addReport({ trailName: 'Wolf Hollow', date: '2026-01-01' });
         await app.openTab('add');
         await expect(app.getElement('trail-suggestion').first()).toHaveText('Wolf Hollow');
+    });
+
+    test('a save resets the form', async ({ app, page }) => {
+        await app.addReport({ trailName: 'Wolf Hollow', date: '2026-01-01', note: 'Ice' });
+        await app.openTab('add');
         await expect(app.getInput('Trail name')).toBeEmpty();
         await expect(app.getInput('Date')).toHaveValue(TODAY);
         await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);

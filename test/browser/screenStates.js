@@ -30,7 +30,7 @@ async function showEditReport(app) {
 export async function showReadFailure(app) {
     await app.page.addInitScript(() => {
         const { getItem } = Storage.prototype;
-        Storage.prototype.getItem = function failOnce(key) {
+        Storage.prototype.getItem = function failFirstRead(key) {
             if (key !== 'reports') return getItem.call(this, key);
             Storage.prototype.getItem = getItem;
             throw new Error('injected read failure');

@@ -103,3 +103,9 @@ test('both apps are named Cairnbook', () => {
         '"app_name">Cairnbook<',
     );
 });
+
+test("Android's date dialog follows the dark theme, with the app's accent", () => {
+    const styles = readOutputFile('android/app/src/main/res/values/styles.xml');
+    expect(styles).toContain('name="colorAccent"');
+    expect(styles).not.toContain('Theme.AppCompat.Light');
+});

@@ -5,7 +5,7 @@ import { buildReport } from '../support/reports';
 const report = buildReport();
 
 test.each(['meta', 'reports', 'reports.1'])(
-    'a failed read of %s keeps the journal closed and writes nothing',
+    'a failed read of %s fails the load and writes nothing',
     async (failingKey) => {
         const storage = createMemoryStorage({ reports: [report, 'bad row'], 'reports.1': [] });
         storage.shouldFailRead = (key) => key === failingKey;
@@ -24,7 +24,7 @@ test.each([{}, { meta: '{"schemaVer' }, { meta: 'null' }, { meta: { schemaVersio
     },
 );
 
-test('a newer schema keeps the journal closed and writes nothing', async () => {
+test('a newer schema fails the load and writes nothing', async () => {
     const storage = createMemoryStorage({ meta: { schemaVersion: 2 }, reports: [{ layout: 2 }] });
     const journal = await openJournal(storage);
     expect(journal.getState().status).toBe('unsupportedSchema');

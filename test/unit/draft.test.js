@@ -1,13 +1,13 @@
 import { validateDraft } from '../../src/models';
 import { TODAY } from '../support/reports';
 
-function validateWith(overrides, storedDate) {
+function validateOverrides(overrides, storedDate) {
     const draft = { trailName: 'Pine Ridge', date: null, condition: 'icy', note: '', ...overrides };
     return validateDraft(draft, TODAY, storedDate);
 }
 
 test('a minimal draft becomes a report for today with no note', () => {
-    expect(validateWith({}).fields).toEqual({
+    expect(validateOverrides({}).fields).toEqual({
         trailName: 'Pine Ridge',
         date: TODAY,
         condition: 'icy',
@@ -30,7 +30,7 @@ test.each([
     ['a missing condition', 'condition', null, 'Choose a condition'],
     ['a 285-character note', 'note', 'a'.repeat(285), '5 characters too long'],
 ])('%s is rejected', (_description, field, value, expectedError) => {
-    expect(validateWith({ [field]: value })).toMatchObject({
+    expect(validateOverrides({ [field]: value })).toMatchObject({
         errors: { [field]: expectedError },
         fields: null,
     });
@@ -43,18 +43,18 @@ test.each([
     ['note', ' \n\u200b', null],
     ['note', '<b>"x"</b> \\n 👨‍👩‍👧', '<b>"x"</b> \\n 👨‍👩‍👧'],
 ])('%s %j is stored as %j', (field, value, expected) => {
-    expect(validateWith({ [field]: value }).fields[field]).toBe(expected);
+    expect(validateOverrides({ [field]: value }).fields[field]).toBe(expected);
 });
 
 test('limits count code points, not UTF-16 units', () => {
-    const { fields } = validateWith({ trailName: '🥾'.repeat(60), note: '🥾'.repeat(280) });
+    const { fields } = validateOverrides({ trailName: '🥾'.repeat(60), note: '🥾'.repeat(280) });
     expect(fields).not.toBeNull();
 });
 
 test('decomposed text has the length of composed text', () => {
-    expect(validateWith({ note: 'Cafe\u0301' }).lengths.note).toBe(4);
+    expect(validateOverrides({ note: 'Cafe\u0301' }).lengths.note).toBe(4);
 });
 
 test('a stored date stays valid after it has become tomorrow', () => {
-    expect(validateWith({ date: '2026-05-21' }, '2026-05-21').fields.date).toBe('2026-05-21');
+    expect(validateOverrides({ date: '2026-05-21' }, '2026-05-21').fields.date).toBe('2026-05-21');
 });

@@ -75,7 +75,7 @@ export default memo(function Stone({ shape, isGrey, hasGroundShadow, hasStoneAbo
                     strokeWidth={1.3}
                     strokeLinecap="round"
                 />
-                {hasStoneAbove && <Ellipse {...shape.contact} fill={`url(#${id}shadow)`} />}
+                {hasStoneAbove && <Ellipse {...shape.contactShadow} fill={`url(#${id}shadow)`} />}
             </G>
         </Svg>
     );

@@ -14,6 +14,8 @@ interface ButtonProps {
     variant?: 'primary' | 'secondary' | 'danger';
     icon?: IconName;
     isDisabled?: boolean;
+    /** Read by screen readers after the label. */
+    hint?: string;
     testID?: string;
 }
 
@@ -23,6 +25,7 @@ export default function Button({
     variant = 'primary',
     icon,
     isDisabled = false,
+    hint,
     testID,
 }: ButtonProps) {
     const hasGradient = variant === 'primary' && !isDisabled;
@@ -31,6 +34,7 @@ export default function Button({
     return (
         <Touchable
             aria-label={label}
+            accessibilityHint={hint}
             disabled={isDisabled}
             onPress={onPress}
             testID={testID}

@@ -32,7 +32,7 @@ export default function ScreenLayout({
     // Undefined outside the tabs. It includes the bottom inset.
     const tabBarHeight = use(BottomTabBarHeightContext);
     const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
-    // The keyboard covers what lies below the screen, so sticky views rise by that much less.
+    // The keyboard overlaps the tab bar or the bottom inset, so that height is subtracted.
     const stickyOffset = { opened: tabBarHeight ?? insets.bottom };
 
     return (

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
         fontFamily: textStyles.body.fontFamily,
         fontSize: textStyles.body.fontSize,
         color: palette.textStrong,
-        // The container's border shows focus.
+        // The container's border shows focus, in place of the browser's outline.
         outlineStyle: 'solid',
         outlineWidth: 0,
     },

@@ -12,6 +12,8 @@ interface SaveButtonProps {
 }
 
 export default function SaveButton({ form, onSave }: SaveButtonProps) {
+    const isDisabled = form.firstError !== undefined;
+
     function showErrors(): void {
         form.touchFields('trailName', 'condition');
         Keyboard.dismiss();
@@ -21,10 +23,11 @@ export default function SaveButton({ form, onSave }: SaveButtonProps) {
         <View style={styles.container}>
             <Button
                 label="Save"
-                isDisabled={!form.isValid}
+                hint={form.firstError}
+                isDisabled={isDisabled}
                 onPress={() => form.submitForm(onSave)}
             />
-            {!form.isValid && (
+            {isDisabled && (
                 <Pressable
                     aria-hidden
                     tabIndex={-1}

@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
         columnGap: gap.sm,
         rowGap: gap.xs,
     },
-    name: { flexGrow: 1, flexShrink: 1 },
+    name: { flexGrow: 1, maxWidth: '100%' },
 });

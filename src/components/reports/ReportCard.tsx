@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     stripe: { height: sizes.stripeThickness },
     body: { gap: 6, paddingHorizontal: sizes.cardPadding, paddingVertical: 10 },
     summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: gap.sm },
-    // A long name or large text moves the badge to its own line.
-    title: { flexGrow: 1, flexShrink: 1 },
+    // A long name or large text moves the badge to its own line. With flexShrink in place of
+    // maxWidth, Yoga would use a flex basis of 0 and never wrap.
+    title: { flexGrow: 1, maxWidth: '100%' },
 });
