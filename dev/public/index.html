@@ -34,5 +34,10 @@
     </head>
     <body>
         <div id="root"></div>
+        <script>
+            // The first access blocks until the browser has loaded its storage. Here, that wait
+            // overlaps the bundle's download. A phone reads storage on another thread.
+            localStorage.length;
+        </script>
     </body>
 </html>

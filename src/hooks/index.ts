@@ -7,5 +7,6 @@ export { useIncreaseProgress } from './useIncreaseProgress';
 export { JournalStoreContext, useJournal, useJournalActions } from './useJournal';
 export { useLeaveConfirmation } from './useLeaveConfirmation';
 export { useReportForm, type ReportFormState } from './useReportForm';
+export { useSearchIndexing } from './useSearchIndexing';
 export { useTapHandlers } from './useTapHandlers';
 export { useToday } from './useToday';

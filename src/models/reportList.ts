@@ -1,7 +1,8 @@
 /** Operations on report lists. Lists are immutable and always sorted by `compareReports`. */
 
-import { compareText, type CalendarDate } from '../utils';
+import { compareText, findSortedIndex, type CalendarDate } from '../utils';
 import type { Report } from './report';
+import { updateTrailCache } from './trail';
 
 export type ReportList = readonly Report[];
 
@@ -14,20 +15,6 @@ export function compareReports(first: Report, second: Report): number {
     );
 }
 
-function findInsertionIndex(reports: ReportList, report: Report): number {
-    let low = 0;
-    let high = reports.length;
-    while (low < high) {
-        const middle = Math.floor((low + high) / 2);
-        if (compareReports(reports[middle], report) < 0) {
-            low = middle + 1;
-        } else {
-            high = middle;
-        }
-    }
-    return low;
-}
-
 /** Returns the list after `previous` became `next`. Soft-deleted reports are not listed. */
 export function applyReportChange(
     reports: ReportList,
@@ -35,8 +22,13 @@ export function applyReportChange(
     next: Report,
 ): ReportList {
     const result = reports.slice();
-    if (previous?.deletedAt === null) result.splice(findInsertionIndex(result, previous), 1);
-    if (next.deletedAt === null) result.splice(findInsertionIndex(result, next), 0, next);
+    if (previous?.deletedAt === null) {
+        result.splice(findSortedIndex(result, previous, compareReports), 1);
+    }
+    if (next.deletedAt === null) {
+        result.splice(findSortedIndex(result, next, compareReports), 0, next);
+    }
+    updateTrailCache(reports, result, previous?.trailKey, next.trailKey);
     return result;
 }
 

@@ -1,7 +1,5 @@
 /** Case- and accent-insensitive matching of reports and trails. */
 
-import weakMemoize from '@emotion/weak-memoize';
-
 import { foldText } from '../utils';
 import type { Report } from './report';
 import type { ReportList } from './reportList';
@@ -10,16 +8,29 @@ import { foldTrailName, type TrailSummary } from './trail';
 const MAX_SUGGESTION_COUNT = 8;
 const WORD_SEPARATORS = [' ', '-', '/', '('];
 
-// Folded text has no line breaks, so a query cannot match across the two fields.
-const getSearchableText = weakMemoize(
-    (report: Report): string =>
-        `${foldTrailName(report.trailName)}\n${foldText(report.note ?? '')}`,
-);
+/** Each report's folded text. Reports are immutable, so an entry never goes stale. */
+const searchIndex = new WeakMap<Report, string>();
+
+function indexReport(report: Report): string {
+    // Folded text has no line breaks, so a query cannot match across the two fields.
+    const text = [foldTrailName(report.trailName), foldText(report.note ?? '')].join('\n');
+    searchIndex.set(report, text);
+    return text;
+}
+
+/** Optional: `searchReports` indexes any report that it finds missing. */
+export function indexReports(reports: ReportList): void {
+    for (const report of reports) {
+        if (!searchIndex.has(report)) indexReport(report);
+    }
+}
 
 export function searchReports(reports: ReportList, query: string): ReportList {
     const foldedQuery = foldText(query);
     if (foldedQuery === '') return reports;
-    return reports.filter((report) => getSearchableText(report).includes(foldedQuery));
+    return reports.filter((report) =>
+        (searchIndex.get(report) ?? indexReport(report)).includes(foldedQuery),
+    );
 }
 
 export function searchTrails(trails: readonly TrailSummary[], query: string): TrailSummary[] {

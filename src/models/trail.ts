@@ -1,9 +1,8 @@
 /** Trails, derived from the report list. */
 
 import memoize from '@emotion/memoize';
-import weakMemoize from '@emotion/weak-memoize';
 
-import { compareText, foldText, getMonthIndex, type CalendarDate } from '../utils';
+import { compareText, findSortedIndex, foldText, getMonthIndex, type CalendarDate } from '../utils';
 import type { Condition } from './condition';
 import type { ReportList } from './reportList';
 
@@ -21,8 +20,16 @@ export interface TrailSummary {
 
 export const foldTrailName = memoize(foldText);
 
-/** Returns one summary per trail, ordered by latest report. Computed once per list. */
-export const summarizeTrails = weakMemoize((reports: ReportList): readonly TrailSummary[] => {
+const trailCache = new WeakMap<ReportList, readonly TrailSummary[]>();
+
+function compareTrails(first: TrailSummary, second: TrailSummary): number {
+    return (
+        compareText(first.foldedName, second.foldedName) ||
+        compareText(first.trailKey, second.trailKey)
+    );
+}
+
+function summarizeTrails(reports: ReportList): TrailSummary[] {
     const summariesByKey = new Map<string, TrailSummary>();
     for (const report of reports) {
         const summary = summariesByKey.get(report.trailKey);
@@ -43,14 +50,34 @@ export const summarizeTrails = weakMemoize((reports: ReportList): readonly Trail
         }
     }
     return [...summariesByKey.values()];
-});
+}
 
-export function sortTrailsByName(trails: readonly TrailSummary[]): TrailSummary[] {
-    return [...trails].sort(
-        (first, second) =>
-            compareText(first.foldedName, second.foldedName) ||
-            compareText(first.trailKey, second.trailKey),
-    );
+/** Returns one summary per trail, from A to Z. Computed once per list. */
+export function getTrails(reports: ReportList): readonly TrailSummary[] {
+    const trails = trailCache.get(reports) ?? summarizeTrails(reports).sort(compareTrails);
+    trailCache.set(reports, trails);
+    return trails;
+}
+
+/** Caches the trails of `nextReports` by recomputing only the one or two that a change affects. */
+export function updateTrailCache(
+    previousReports: ReportList,
+    nextReports: ReportList,
+    previousTrailKey: string | undefined,
+    nextTrailKey: string,
+): void {
+    const previousTrails = trailCache.get(previousReports);
+    if (!previousTrails) return;
+
+    function isAffected({ trailKey }: { trailKey: string }): boolean {
+        return trailKey === previousTrailKey || trailKey === nextTrailKey;
+    }
+
+    const trails = previousTrails.filter((trail) => !isAffected(trail));
+    for (const trail of summarizeTrails(nextReports.filter(isAffected))) {
+        trails.splice(findSortedIndex(trails, trail, compareTrails), 0, trail);
+    }
+    trailCache.set(nextReports, trails);
 }
 
 /** A null `trailKey` keeps every report. */

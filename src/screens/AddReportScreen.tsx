@@ -7,12 +7,12 @@ import { Keyboard, type TextInput } from 'react-native';
 import { ScreenLayout } from '../components';
 import { ReportForm, SaveButton } from '../components/form';
 import { useFocusedJournal, useJournalActions, useReportForm } from '../hooks';
-import { EMPTY_DRAFT, summarizeTrails, type ReportFields } from '../models';
+import { EMPTY_DRAFT, getTrails, type ReportFields } from '../models';
 import type { TabScreenProps } from '../navigation/routes';
 import JournalNotices from './JournalNotices';
 
 export default function AddReportScreen({ navigation, route }: TabScreenProps<'AddReport'>) {
-    const trails = summarizeTrails(useFocusedJournal((state) => state.reports));
+    const trails = getTrails(useFocusedJournal((state) => state.reports));
     const { addReport } = useJournalActions();
     const form = useReportForm(EMPTY_DRAFT);
     const trailNameRef = useRef<TextInput>(null);

@@ -10,7 +10,13 @@ import {
     TrailFilterChip,
     YearStrip,
 } from '../components/lists';
-import { useDebouncedQuery, useFocusedJournal, useJournalActions, useToday } from '../hooks';
+import {
+    useDebouncedQuery,
+    useFocusedJournal,
+    useJournalActions,
+    useSearchIndexing,
+    useToday,
+} from '../hooks';
 import { filterReportsByTrail, searchReports } from '../models';
 import type { TabScreenProps } from '../navigation/routes';
 import { formatSubsetCount } from '../utils';
@@ -30,6 +36,8 @@ export default function ReportsScreen({ navigation }: TabScreenProps<'Reports'>)
         () => filterReportsByTrail(reports, trailFilter),
         [reports, trailFilter],
     );
+    // Indexing runs during the debounce.
+    useSearchIndexing(trailReports, searchText !== '');
     const matches = useMemo(() => searchReports(trailReports, query), [trailReports, query]);
     const trailName = trailFilter === null ? undefined : trailReports.at(0)?.trailName;
 

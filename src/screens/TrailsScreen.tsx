@@ -5,7 +5,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { EmptyState, ScreenLayout } from '../components';
 import { NoMatches, SearchField, TrailRow, VirtualList } from '../components/lists';
 import { useDebouncedQuery, useFocusedJournal, useJournalActions, useToday } from '../hooks';
-import { searchTrails, sortTrailsByName, summarizeTrails } from '../models';
+import { searchTrails, getTrails } from '../models';
 import type { TabScreenProps } from '../navigation/routes';
 import { formatSubsetCount } from '../utils';
 import JournalNotices from './JournalNotices';
@@ -18,7 +18,7 @@ export default function TrailsScreen({ navigation }: TabScreenProps<'Trails'>) {
     const [searchText, setSearchText] = useState('');
 
     const query = useDebouncedQuery(searchText);
-    const trails = useMemo(() => sortTrailsByName(summarizeTrails(reports)), [reports]);
+    const trails = getTrails(reports);
     const matches = useMemo(() => searchTrails(trails, query), [trails, query]);
 
     const openTrail = useCallback(

@@ -1,5 +1,7 @@
 /** Calendar dates as YYYY-MM-DD strings, which no time zone change can shift. */
 
+import { findLowerBound } from './binarySearch';
+
 export type CalendarDate = string;
 
 const MINUTE_MS = 60_000;
@@ -53,17 +55,12 @@ export function getDelayToNextMinute(): number {
 
 /** Binary search through `getLocalDate`, because `Date`'s own UTC offset can be stale. */
 function findStartOfLocalDay(date: CalendarDate): number {
-    let low = Date.parse(date) - DAY_MS;
-    let high = Date.parse(date) + DAY_MS;
-    while (high - low > MINUTE_MS) {
-        const middle = Math.floor((low + high) / 2 / MINUTE_MS) * MINUTE_MS;
-        if (getLocalDate(middle) < date) {
-            low = middle;
-        } else {
-            high = middle;
-        }
-    }
-    return high;
+    const rangeStart = Date.parse(date) - DAY_MS;
+    const minuteIndex = findLowerBound(
+        (2 * DAY_MS) / MINUTE_MS,
+        (index) => getLocalDate(rangeStart + index * MINUTE_MS) < date,
+    );
+    return rangeStart + minuteIndex * MINUTE_MS;
 }
 
 export function getLocalMidday(date: CalendarDate): Date {

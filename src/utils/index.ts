@@ -1,3 +1,4 @@
+export * from './binarySearch';
 export * from './calendar';
 export * from './formatting';
 export * from './text';

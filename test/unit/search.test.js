@@ -1,4 +1,4 @@
-import { searchReports, searchTrails, suggestTrails, summarizeTrails } from '../../src/models';
+import { searchReports, searchTrails, suggestTrails, getTrails } from '../../src/models';
 import { buildReport } from '../support/reports';
 
 function countMatches(query, text) {
@@ -6,7 +6,7 @@ function countMatches(query, text) {
     return {
         byName: searchReports(namedReports, query).length,
         byNote: searchReports([buildReport({ trailName: 'X', note: text })], query).length,
-        byTrail: searchTrails(summarizeTrails(namedReports), query).length,
+        byTrail: searchTrails(getTrails(namedReports), query).length,
     };
 }
 
@@ -56,7 +56,7 @@ test('a query does not match across the name and the note', () => {
 
 describe('suggestions', () => {
     function getSuggestedNames(reports, query) {
-        return suggestTrails(summarizeTrails(reports), query).map((trail) => trail.displayName);
+        return suggestTrails(getTrails(reports), query).map((trail) => trail.displayName);
     }
 
     test('start with the last trail saved, even if its report is backdated', () => {
