@@ -45,15 +45,12 @@ function hasWordStartingWith(text: string, prefix: string): boolean {
     );
 }
 
-/** Returns trails that match `query`: word starts first, then the most recently logged. */
+/** Returns trails that match `query`: word starts first, otherwise in the order of `trails`. */
 export function suggestTrails(trails: readonly TrailSummary[], query: string): TrailSummary[] {
     const foldedQuery = foldText(query);
-    const matches = searchTrails(trails, query).sort(
-        (first, second) => second.lastLoggedAt - first.lastLoggedAt,
-    );
     const wordStartMatches: TrailSummary[] = [];
     const otherMatches: TrailSummary[] = [];
-    for (const trail of matches) {
+    for (const trail of searchTrails(trails, query)) {
         const group = hasWordStartingWith(trail.foldedName, foldedQuery)
             ? wordStartMatches
             : otherMatches;

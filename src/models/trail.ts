@@ -59,6 +59,13 @@ export function getTrails(reports: ReportList): readonly TrailSummary[] {
     return trails;
 }
 
+/** Returns one summary per trail, the most recently logged first. */
+export function getRecentTrails(reports: ReportList): TrailSummary[] {
+    return [...getTrails(reports)].sort(
+        (first, second) => second.lastLoggedAt - first.lastLoggedAt,
+    );
+}
+
 /** Caches the trails of `nextReports` by recomputing only the one or two that a change affects. */
 export function updateTrailCache(
     previousReports: ReportList,

@@ -1,18 +1,19 @@
 /** The form for a new report. It stays mounted, so a draft survives a change of tab. */
 
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
 import { ScreenLayout } from '../components';
 import { ReportForm, SaveButton } from '../components/form';
 import { useFocusedJournal, useJournalActions, useReportForm } from '../hooks';
-import { EMPTY_DRAFT, getTrails, type ReportFields } from '../models';
+import { EMPTY_DRAFT, getRecentTrails, type ReportFields } from '../models';
 import type { TabScreenProps } from '../navigation/routes';
 import JournalNotices from './JournalNotices';
 
 export default function AddReportScreen({ navigation, route }: TabScreenProps<'AddReport'>) {
-    const trails = getTrails(useFocusedJournal((state) => state.reports));
+    const reports = useFocusedJournal((state) => state.reports);
+    const trails = useMemo(() => getRecentTrails(reports), [reports]);
     const { addReport } = useJournalActions();
     const form = useReportForm(EMPTY_DRAFT);
     const trailNameRef = useRef<TextInput>(null);

@@ -6,7 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button, ConfirmDialog, EmptyState, ScreenLayout } from '../components';
 import { ReportForm, SaveButton } from '../components/form';
 import { useJournal, useJournalActions, useLeaveConfirmation, useReportForm } from '../hooks';
-import { createDraft, EMPTY_DRAFT, findReport, getTrails, type ReportFields } from '../models';
+import {
+    createDraft,
+    EMPTY_DRAFT,
+    findReport,
+    getRecentTrails,
+    type ReportFields,
+} from '../models';
 import type { StackScreenProps } from '../navigation/routes';
 import { gap } from '../theme';
 import JournalNotices from './JournalNotices';
@@ -18,6 +24,7 @@ export default function EditReportScreen({ navigation, route }: StackScreenProps
     const { updateReport, deleteReport } = useJournalActions();
 
     const [initialDraft] = useState(() => (report ? createDraft(report) : EMPTY_DRAFT));
+    const [trails] = useState(() => getRecentTrails(reports));
     const [step, setStep] = useState<'editing' | 'confirmingDelete' | 'deleting' | 'finished'>(
         'editing',
     );
@@ -74,7 +81,7 @@ export default function EditReportScreen({ navigation, route }: StackScreenProps
                 </View>
             }
         >
-            <ReportForm form={form} trails={getTrails(reports)} />
+            <ReportForm form={form} trails={trails} />
             {step === 'confirmingDelete' && (
                 <ConfirmDialog
                     title="Delete this report?"

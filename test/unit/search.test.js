@@ -1,4 +1,10 @@
-import { searchReports, searchTrails, suggestTrails, getTrails } from '../../src/models';
+import {
+    getRecentTrails,
+    getTrails,
+    searchReports,
+    searchTrails,
+    suggestTrails,
+} from '../../src/models';
 import { buildReport } from '../support/reports';
 
 function countMatches(query, text) {
@@ -56,7 +62,7 @@ test('a query does not match across the name and the note', () => {
 
 describe('suggestions', () => {
     function getSuggestedNames(reports, query) {
-        return suggestTrails(getTrails(reports), query).map((trail) => trail.displayName);
+        return suggestTrails(getRecentTrails(reports), query).map((trail) => trail.displayName);
     }
 
     test('start with the last trail saved, even if its report is backdated', () => {
