@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from './src/components';
 import { DeviceContext, JournalStoreContext, useAppLifecycle } from './src/hooks';
 import { RootNavigator } from './src/navigation';
 import { FailureBoundary } from './src/screens';
@@ -27,13 +28,15 @@ export default function App({ device }: AppProps) {
                 <StatusBar style="light" />
                 <DeviceContext value={device}>
                     <JournalStoreContext value={store}>
-                        <View style={styles.column}>
-                            {isReady && (
-                                <FailureBoundary>
-                                    <RootNavigator />
-                                </FailureBoundary>
-                            )}
-                        </View>
+                        <DoubleTapGuard>
+                            <View style={styles.column}>
+                                {isReady && (
+                                    <FailureBoundary>
+                                        <RootNavigator />
+                                    </FailureBoundary>
+                                )}
+                            </View>
+                        </DoubleTapGuard>
                     </JournalStoreContext>
                 </DeviceContext>
             </KeyboardProvider>

@@ -25,6 +25,9 @@ export interface ReportFormState {
     updateDraft: (changes: Partial<ReportDraft>) => void;
     /** Marks fields as left or skipped, so that an empty one shows its error. */
     touchFields: (...fields: DraftField[]) => void;
+    /** Shows every error, and increments `revealCount` so that the form scrolls to the first. */
+    revealErrors: () => void;
+    revealCount: number;
     resetForm: () => void;
     /** Calls `onSubmit` if the draft is valid and no submission is in progress. */
     submitForm: (onSubmit: (fields: ReportFields) => Promise<void>) => Promise<void>;
@@ -35,6 +38,7 @@ export function useReportForm(initialDraft: ReportDraft): ReportFormState {
     const today = useToday();
     const [draft, setDraft] = useState(initialDraft);
     const [touchedFields, setTouchedFields] = useState<ReadonlySet<DraftField>>(new Set());
+    const [revealCount, setRevealCount] = useState(0);
     // A ref, because the second tap of a double tap can arrive before the next render.
     const isSubmitting = useRef(false);
     const { errors, lengths } = validateDraft(draft, today, initialDraft.date);
@@ -46,12 +50,18 @@ export function useReportForm(initialDraft: ReportDraft): ReportFormState {
     function resetForm(): void {
         setDraft(initialDraft);
         setTouchedFields(new Set());
+        setRevealCount(0);
     }
 
     function touchFields(...newFields: DraftField[]): void {
         // Leaving the screen blurs its input, which does not count as leaving the field.
         if (!navigation.isFocused()) return;
         setTouchedFields((current) => new Set([...current, ...newFields]));
+    }
+
+    function revealErrors(): void {
+        touchFields('trailName', 'condition');
+        setRevealCount(revealCount + 1);
     }
 
     function getVisibleError(field: DraftField): string | undefined {
@@ -80,6 +90,8 @@ export function useReportForm(initialDraft: ReportDraft): ReportFormState {
         getVisibleError,
         updateDraft,
         touchFields,
+        revealErrors,
+        revealCount,
         resetForm,
         submitForm,
     };

@@ -3,24 +3,24 @@
 import { useRef } from 'react';
 import type { PressableProps } from 'react-native';
 
+import { getEventPoint, type Point } from '../utils';
+
 const MAX_TAP_DISTANCE = 14;
 
 type TapHandlers = Pick<PressableProps, 'onStartShouldSetResponderCapture' | 'onPress'>;
 
 export function useTapHandlers(onTap: () => void): TapHandlers {
-    const startPoint = useRef({ x: 0, y: 0 });
+    const startPoint = useRef<Point | null>(null);
     return {
         // Browsers delay onPressIn, so it can miss the start point of a fast mouse drag.
-        onStartShouldSetResponderCapture: ({ nativeEvent }) => {
-            startPoint.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
+        onStartShouldSetResponderCapture: (event) => {
+            startPoint.current = getEventPoint(event);
             return false;
         },
-        onPress: ({ nativeEvent }) => {
-            const { x, y } = startPoint.current;
-            // A press from a keyboard or a screen reader has no coordinates.
-            const distance = nativeEvent.pageY
-                ? Math.hypot(nativeEvent.pageX - x, nativeEvent.pageY - y)
-                : 0;
+        onPress: (event) => {
+            const start = startPoint.current;
+            const end = getEventPoint(event);
+            const distance = start && end ? Math.hypot(end.x - start.x, end.y - start.y) : 0;
             if (distance <= MAX_TAP_DISTANCE) onTap();
         },
     };

@@ -6,10 +6,12 @@ import { compareText, findSortedIndex, foldText, getMonthIndex, type CalendarDat
 import type { Condition } from './condition';
 import type { ReportList } from './reportList';
 
+const NAME_SEPARATORS = /[ \-/(),.:]+/g;
+
 export interface TrailSummary {
     trailKey: string;
     displayName: string;
-    /** `displayName` after `foldText`, for sorting and search. */
+    /** `displayName` after `foldTrailName`, for sorting and search. */
     foldedName: string;
     count: number;
     lastDate: CalendarDate;
@@ -18,7 +20,12 @@ export interface TrailSummary {
     lastLoggedAt: number;
 }
 
-export const foldTrailName = memoize(foldText);
+/** A name such as "Rüti - Sulz" gets a second line without separators, to match "ruti sulz". */
+export const foldTrailName = memoize((trailName: string): string => {
+    const foldedName = foldText(trailName);
+    const words = foldedName.replace(NAME_SEPARATORS, ' ');
+    return words === foldedName ? foldedName : `${foldedName}\n${words}`;
+});
 
 const trailCache = new WeakMap<ReportList, readonly TrailSummary[]>();
 

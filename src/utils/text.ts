@@ -8,6 +8,7 @@ const LINE_BREAK_HINTS = /[\u00ad\u200b\u2060\ufeff]/g;
 const APOSTROPHE_VARIANTS = /[`´‘’‛ʹʻʼʽʾʿ′＇]/g;
 const QUOTE_VARIANTS = /[“”„‟″]/g;
 const DASH_VARIANTS = /[\u2010-\u2015\u2212]/g;
+const SPACED_DASHES = / ?- ?/g;
 // Accents of Latin, Greek and Cyrillic letters. Marks in other blocks, such as kana voicing
 // marks and Indic vowel signs, distinguish words and must stay.
 const ACCENTS = /[\u0300-\u036f]/g;
@@ -42,6 +43,11 @@ export function countCodePoints(text: string): number {
     return Array.from(text).length;
 }
 
+export function truncateText(text: string, maxLength: number): string {
+    const codePoints = Array.from(text);
+    return codePoints.length > maxLength ? `${codePoints.slice(0, maxLength).join('')}…` : text;
+}
+
 /** Trims and composes `text`, and removes the line break hints found in pasted text. */
 export function cleanText(text: string): string {
     return text.replace(LINE_BREAK_HINTS, '').replace(/\r\n?/g, '\n').normalize('NFC').trim();
@@ -65,7 +71,7 @@ export function isBlank(text: string): boolean {
     return canonicalizeText(text) === '';
 }
 
-/** Canonicalizes `text`, then also removes accents, apostrophes and width differences. */
+/** Canonicalizes `text`, and removes accents, apostrophes, width variants and dash spacing. */
 export function foldText(text: string): string {
     return (
         canonicalizeText(text)
@@ -73,6 +79,7 @@ export function foldText(text: string): string {
             .replace(ACCENTS, '')
             .replace(REPLACEABLE_LETTERS, (letter) => LETTER_REPLACEMENTS[letter])
             .replaceAll("'", '')
+            .replace(SPACED_DASHES, '-')
             // Recompose, or かき would match as a prefix of the decomposed かぎ.
             .normalize('NFC')
     );

@@ -17,8 +17,8 @@ beforeEach(async () => {
 
 test('a second tap on Save during the write stores nothing more', async () => {
     const saveButton = screen.getByRole('button', { name: 'Save' });
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
+    fireEvent.press(saveButton, { nativeEvent: {} });
+    fireEvent.press(saveButton, { nativeEvent: {} });
     await act(flushPromises);
     expect(storage.readJson('reports')).toHaveLength(1);
 });

@@ -34,7 +34,7 @@ test('4. a blank trail name cannot be saved', async ({ app }) => {
     await app.openApp();
     await app.openTab('add');
     await app.getRadio('Muddy').click();
-    await app.getButton('Save').click({ force: true });
+    await app.tapDisabledSave();
     await expect(app.getButton('Save')).toBeDisabled();
     await expect(app.getText('Enter a trail name')).toBeVisible();
     expect(await app.readStoredReports()).toEqual([]);

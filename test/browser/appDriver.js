@@ -2,6 +2,8 @@
 
 import { expect } from '@playwright/test';
 
+import { TODAY } from '../support/reports';
+
 export class AppDriver {
     constructor(page) {
         this.page = page;
@@ -62,12 +64,26 @@ export class AppDriver {
         await this.getButton('Save').click();
     }
 
+    /** Off-centre, so that it is not taken for the second tap of a double tap on quick-add. */
+    tapDisabledSave() {
+        return this.getButton('Save').click({ force: true, position: { x: 40, y: 28 } });
+    }
+
+    async doubleTap(element) {
+        const { x, y, width, height } = await element.boundingBox();
+        await this.page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 50 });
+    }
+
     async dragCard(card, { deltaX = -200, deltaY = 0 } = {}) {
         await card.hover({ position: { x: 260, y: 15 } });
         const { x, y } = await card.boundingBox();
         await this.page.mouse.down();
         await this.page.mouse.move(x + 260 + deltaX, y + 15 + deltaY, { steps: 12 });
         await this.page.mouse.up();
+    }
+
+    pauseClock() {
+        return this.page.clock.pauseAt(new Date(`${TODAY}T13:00-06:00`));
     }
 
     setVisibility(visibilityState) {

@@ -87,7 +87,7 @@ test('a card that was deleted and restored while its tab was hidden is back in v
     page,
 }) => {
     await expect(app.getCards()).toHaveCount(3);
-    await page.clock.pauseAt(new Date('2026-05-20T13:00-06:00'));
+    await app.pauseClock();
     await app.dragCard(app.getCards('Pine Ridge'));
     await app.openTab('dashboard');
     await page.clock.resume();

@@ -55,11 +55,27 @@ test.describe('with known trails', () => {
     });
 
     test('a tap on the disabled Save shows what is missing', async ({ app, page }) => {
-        await app.getButton('Save').click({ force: true });
+        await app.tapDisabledSave();
         await expect(page.getByRole('alert')).toHaveText([
             'Enter a trail name',
             'Choose a condition',
         ]);
+    });
+
+    test('a tap on the disabled Save scrolls to the first error', async ({ app, page }) => {
+        await page.setViewportSize({ width: 320, height: 568 });
+        await app.getInput('Note').click();
+        await expect(app.getText('Enter a trail name')).not.toBeInViewport();
+        await app.tapDisabledSave();
+        await expect(app.getText('Enter a trail name')).toBeInViewport();
+    });
+
+    test('a double tap on Save does not also press quick-add', async ({ app }) => {
+        await app.getElement('trail-suggestion').first().click();
+        await app.getRadio('Icy').click();
+        await app.pauseClock();
+        await app.doubleTap(app.getButton('Save'));
+        await app.expectCounts(3, 3);
     });
 
     test('a note over the limit is kept whole and blocks Save', async ({ app }) => {

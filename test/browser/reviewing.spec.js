@@ -1,6 +1,11 @@
 import { buildReport } from '../support/reports';
 import { expect, test } from './fixtures';
 
+test("a card skips its note's blank lines", async ({ app }) => {
+    await app.openApp({ reports: [buildReport({ note: 'Hazards:\n\nBridge out' })] });
+    expect(await app.getCards().innerText()).toContain('Hazards:\nBridge out');
+});
+
 test.describe('in a small journal', () => {
     test.beforeEach(({ app }) =>
         app.openApp({
@@ -24,7 +29,7 @@ test.describe('in a small journal', () => {
     test('search waits for 200 ms without typing', async ({ app, page }) => {
         await app.openTab('reports');
         await expect(app.getCards()).toHaveCount(3);
-        await page.clock.pauseAt(new Date('2026-05-20T13:00-06:00'));
+        await app.pauseClock();
         await app.getInput('Search reports').fill('echo');
         await page.clock.runFor(199);
         await expect(app.getCards()).toHaveCount(3);
@@ -47,6 +52,12 @@ test.describe('in a small journal', () => {
             await expect(app.getText('Col de l’Écho')).toBeVisible();
         });
     }
+
+    test('a very long query leaves Clear in view', async ({ app }) => {
+        await app.openTab('reports');
+        await app.getInput('Search reports').fill('avalanche '.repeat(100));
+        await expect(app.getButton('Clear')).toBeInViewport();
+    });
 
     test('opening a trail clears earlier search text', async ({ app }) => {
         await app.openTab('reports');

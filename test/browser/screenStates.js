@@ -63,7 +63,7 @@ export const SCREEN_STATES = {
     'Add Report with errors': async (app) => {
         await createTabState('add')(app);
         await app.getInput('Trail name').fill(`${LONG_NAME} Loop`);
-        await app.getButton('Save').click({ force: true });
+        await app.tapDisabledSave();
     },
     Reports: showReports,
     'Reports filtered to a trail': async (app) => {
@@ -94,7 +94,7 @@ export const SCREEN_STATES = {
     'deleted report': async (app) => {
         await showReports(app);
         // The paused clock holds the card mid-slide, where the keyboard can still open it.
-        await app.page.clock.pauseAt(new Date('2026-05-20T13:00-06:00'));
+        await app.pauseClock();
         await app.dragCard(app.getCards(LONG_NAME));
         await app.getCards(LONG_NAME).press('Enter');
         await app.page.clock.resume();

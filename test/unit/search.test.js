@@ -55,6 +55,15 @@ test.each([
     expect(countMatches(query, text)).toEqual({ byName: 0, byNote: 0, byTrail: 0 });
 });
 
+test.each([
+    ['ramstein bretzwil', 'Ramstein - Bretzwil'],
+    ['Ramstein-Bretzwil', 'Ramstein - Bretzwil'],
+    ['mt hood', 'Mt. Hood'],
+    ['ruti safien', 'Rüti(Safien)'],
+])('%j finds the trail %j despite its punctuation', (query, trailName) => {
+    expect(countMatches(query, trailName)).toMatchObject({ byName: 1, byTrail: 1 });
+});
+
 test('a query does not match across the name and the note', () => {
     const reports = [buildReport({ trailName: 'Pine', note: 'Ridge' })];
     expect(searchReports(reports, 'pine ridge')).toEqual([]);

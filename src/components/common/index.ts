@@ -2,6 +2,7 @@ export { default as Button } from './Button';
 export { default as Chip } from './Chip';
 export { default as ConfirmDialog } from './ConfirmDialog';
 export { default as DateDisplay } from './DateDisplay';
+export { default as DoubleTapGuard } from './DoubleTapGuard';
 export { default as EmptyState } from './EmptyState';
 export { default as Icon } from './Icon';
 export { default as IconButton } from './IconButton';

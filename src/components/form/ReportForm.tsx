@@ -1,8 +1,11 @@
 /** The fields that Add Report and Edit Report share. */
 
-import type { Ref } from 'react';
+import { useEffect, useEffectEvent, useRef, type Ref } from 'react';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+    KeyboardAwareScrollView,
+    type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import type { ReportFormState } from '../../hooks';
 import { CONDITIONS, MAX_NOTE_LENGTH, type Condition, type TrailSummary } from '../../models';
@@ -25,6 +28,19 @@ interface ReportFormProps {
 export default function ReportForm({ form, trails, trailNameRef }: ReportFormProps) {
     const noteError = form.getVisibleError('note');
 
+    const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+    const scrollToFirstError = useEffectEvent(() => {
+        Keyboard.dismiss();
+        if (form.getVisibleError('trailName') || form.getVisibleError('date')) {
+            scrollRef.current?.scrollTo({ y: 0, animated: false });
+        } else {
+            scrollRef.current?.scrollToEnd({ animated: false });
+        }
+    });
+    useEffect(() => {
+        if (form.revealCount > 0) scrollToFirstError();
+    }, [form.revealCount]);
+
     function selectCondition(condition: Condition): void {
         form.updateDraft({ condition });
         form.touchFields('trailName');
@@ -33,6 +49,7 @@ export default function ReportForm({ form, trails, trailNameRef }: ReportFormPro
 
     return (
         <KeyboardAwareScrollView
+            ref={scrollRef}
             bottomOffset={CARET_BOTTOM_OFFSET}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

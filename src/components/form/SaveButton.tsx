@@ -1,6 +1,6 @@
 /** Save, enabled only for a valid form. A tap while it is disabled shows what is missing. */
 
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { ReportFormState } from '../../hooks';
 import type { ReportFields } from '../../models';
@@ -13,12 +13,6 @@ interface SaveButtonProps {
 
 export default function SaveButton({ form, onSave }: SaveButtonProps) {
     const isDisabled = form.firstError !== undefined;
-
-    function showErrors(): void {
-        form.touchFields('trailName', 'condition');
-        Keyboard.dismiss();
-    }
-
     return (
         <View style={styles.container}>
             <Button
@@ -31,7 +25,7 @@ export default function SaveButton({ form, onSave }: SaveButtonProps) {
                 <Pressable
                     aria-hidden
                     tabIndex={-1}
-                    onPress={showErrors}
+                    onPress={form.revealErrors}
                     style={StyleSheet.absoluteFill}
                 />
             )}

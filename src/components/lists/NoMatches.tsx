@@ -1,7 +1,10 @@
 /** What a list shows when its search finds nothing. */
 
 import { useAnnouncement } from '../../hooks';
+import { truncateText } from '../../utils';
 import { Button, EmptyState } from '../common';
+
+const MAX_QUERY_DISPLAY_LENGTH = 60;
 
 interface NoMatchesProps {
     pluralNoun: 'reports' | 'trails';
@@ -10,7 +13,7 @@ interface NoMatchesProps {
 }
 
 export default function NoMatches({ pluralNoun, query, onClear }: NoMatchesProps) {
-    const title = `No ${pluralNoun} match '${query.trim()}'`;
+    const title = `No ${pluralNoun} match '${truncateText(query.trim(), MAX_QUERY_DISPLAY_LENGTH)}'`;
     useAnnouncement(title);
     return (
         <EmptyState title={title} description="Check the spelling, or try fewer words.">

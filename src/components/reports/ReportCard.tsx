@@ -10,6 +10,7 @@ import { formatRelativeDate, type CalendarDate } from '../../utils';
 import { Touchable, Typography } from '../common';
 import ConditionBadge from './ConditionBadge';
 
+const BLANK_LINES = /\n\s*\n/g;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 export interface ReportCardProps {
@@ -50,7 +51,7 @@ export default memo(function ReportCard({ report, today, onOpen, onDelete }: Rep
                 </View>
                 {report.note !== null && (
                     <Typography variant="detail" color={palette.textBody} numberOfLines={2}>
-                        {report.note}
+                        {report.note.replace(BLANK_LINES, '\n')}
                     </Typography>
                 )}
             </View>
