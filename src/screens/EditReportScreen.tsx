@@ -17,6 +17,8 @@ import type { StackScreenProps } from '../navigation/routes';
 import { gap } from '../theme';
 import JournalNotices from './JournalNotices';
 
+type EditStep = 'editing' | 'confirmingDelete' | 'deleting' | 'finished';
+
 export default function EditReportScreen({ navigation, route }: StackScreenProps<'EditReport'>) {
     const { reportId } = route.params;
     const reports = useJournal((state) => state.reports);
@@ -25,9 +27,7 @@ export default function EditReportScreen({ navigation, route }: StackScreenProps
 
     const [initialDraft] = useState(() => (report ? createDraft(report) : EMPTY_DRAFT));
     const [trails] = useState(() => getRecentTrails(reports));
-    const [step, setStep] = useState<'editing' | 'confirmingDelete' | 'deleting' | 'finished'>(
-        'editing',
-    );
+    const [step, setStep] = useState<EditStep>('editing');
     const form = useReportForm(initialDraft);
     const leaveConfirmation = useLeaveConfirmation(
         form.isDirty && report !== undefined && step !== 'finished',

@@ -48,6 +48,18 @@ test.describe('with known trails', () => {
         expect(await app.getRadio('Icy').boundingBox()).toEqual(initialBox);
     });
 
+    test('Today and Yesterday sit beside the date on the narrowest phone', async ({
+        app,
+        page,
+    }) => {
+        await page.setViewportSize({ width: 320, height: 568 });
+        await expect(async () => {
+            const dateBox = await app.getInput('Date').boundingBox();
+            const todayBox = await app.getButton('Today').boundingBox();
+            expect(todayBox.x).toBeGreaterThan(dateBox.x + dateBox.width);
+        }).toPass();
+    });
+
     test('a skipped condition shows its message', async ({ app, page }) => {
         await app.getElement('trail-suggestion').first().click();
         await app.getInput('Note').click();

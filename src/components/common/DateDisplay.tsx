@@ -21,7 +21,7 @@ export default function DateDisplay({ date }: DateDisplayProps) {
             {!isCompact && (
                 <Icon name="calendar-clear-outline" color={palette.textMuted} size={18} />
             )}
-            <Typography variant={isCompact ? 'detail' : 'body'}>
+            <Typography variant={isCompact ? 'caption' : 'body'}>
                 {formatDate(date, 'full')}
             </Typography>
         </View>

@@ -3,7 +3,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useDevice, type ReportFormState } from '../../hooks';
-import { gap } from '../../theme';
 import { addCalendarDays, type CalendarDate } from '../../utils';
 import { Chip } from '../common';
 import FormField from './FormField';
@@ -47,7 +46,7 @@ export default function DateField({ form }: DateFieldProps) {
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: gap.sm },
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
     picker: { flexGrow: 1 },
-    shortcuts: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: gap.sm },
+    shortcuts: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6 },
 });
