@@ -3,14 +3,14 @@
  * ReanimatedSwipeable cannot reject a mostly vertical drag and accepts a short, fast one.
  */
 
-import { useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { maxFontScales, palette, radius, sizes } from '../../theme';
-import { Icon, Typography } from '../common';
+import { palette, radius, sizes } from '../../theme';
+import DeleteBackground from './DeleteBackground';
 
 const ACTIVATION_DISTANCE = 14;
 const DELETE_DISTANCE = 96;
@@ -25,6 +25,8 @@ interface SwipeToDeleteProps {
 
 export default function SwipeToDelete({ item, onDelete, children }: SwipeToDeleteProps) {
     const offsetX = useSharedValue(0);
+    // The background mounts on the first swipe, which keeps rows cheap to draw.
+    const [hasBeenSwiped, setHasBeenSwiped] = useState(false);
 
     // The list recycles this component for other items, and Undo restores an item as a new object.
     useLayoutEffect(() => offsetX.set(0), [item, offsetX]);
@@ -38,6 +40,7 @@ export default function SwipeToDelete({ item, onDelete, children }: SwipeToDelet
         return Gesture.Pan()
             .activeOffsetX(-ACTIVATION_DISTANCE)
             .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+            .onStart(() => scheduleOnRN(setHasBeenSwiped, true))
             .onUpdate(({ translationX }) => offsetX.set(Math.min(translationX, 0)))
             .onEnd(({ translationX, translationY }, isReleased) => {
                 const isDeliberate =
@@ -54,28 +57,14 @@ export default function SwipeToDelete({ item, onDelete, children }: SwipeToDelet
             });
     }, [item, onDelete, offsetX]);
 
-    const actionStyle = useAnimatedStyle(() => ({
-        opacity: Math.min(-offsetX.get() / DELETE_DISTANCE, 1),
-    }));
     const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
     return (
         <GestureDetector gesture={panGesture} touchAction="pan-y">
             <View collapsable={false}>
-                <Animated.View
-                    aria-hidden
-                    style={[StyleSheet.absoluteFill, styles.action, actionStyle]}
-                >
-                    <View style={styles.actionLabel}>
-                        <Icon name="trash" color={palette.textStrong} size={22} />
-                        <Typography
-                            variant="captionBold"
-                            maxFontSizeMultiplier={maxFontScales.pinned}
-                        >
-                            Delete
-                        </Typography>
-                    </View>
-                </Animated.View>
+                {hasBeenSwiped && (
+                    <DeleteBackground offsetX={offsetX} deleteDistance={DELETE_DISTANCE} />
+                )}
                 <Animated.View style={[styles.row, rowStyle]}>{children}</Animated.View>
             </View>
         </GestureDetector>
@@ -83,13 +72,6 @@ export default function SwipeToDelete({ item, onDelete, children }: SwipeToDelet
 }
 
 const styles = StyleSheet.create({
-    action: {
-        alignItems: 'flex-end',
-        justifyContent: 'center',
-        borderRadius: radius.card,
-        backgroundColor: palette.dangerSurface,
-    },
-    actionLabel: { alignItems: 'center', width: DELETE_DISTANCE },
-    // Opaque, so that the action does not show through a pressed row.
+    // Opaque, so that the background does not show through a pressed row.
     row: { borderRadius: radius.card, backgroundColor: palette.page },
 });

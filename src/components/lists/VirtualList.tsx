@@ -5,6 +5,8 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { gap, sizes } from '../../theme';
 
+// The default on phones. The browser's is twice as large.
+const DRAW_DISTANCE = 250;
 // When enabled, it keeps a row that is added at the top out of view.
 const VISIBLE_CONTENT_POSITION = { disabled: true };
 
@@ -13,6 +15,7 @@ export default function VirtualList<Item>(listProps: FlashListProps<Item>) {
         <FlashList
             {...listProps}
             maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+            drawDistance={DRAW_DISTANCE}
             keyboardShouldPersistTaps="handled"
             onScrollBeginDrag={Keyboard.dismiss}
             contentContainerStyle={styles.content}
