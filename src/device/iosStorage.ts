@@ -16,7 +16,7 @@ export function createIosStorage(): KeyValueStorage {
     async function getItem(key: string): Promise<string | null> {
         try {
             const value = await AsyncStorage.getItem(key);
-            // After a failed read, iOS reports the key as missing until the app restarts.
+            // Without the native patch, iOS reports a key as missing after a failed read of it.
             if (value === null && keysWithFailedRead.has(key)) {
                 throw new Error(`getItem returned null for key '${key}' after a failed read`);
             }

@@ -1,6 +1,5 @@
 /** The cairn counter, the newest reports and quick-add. */
 
-import { useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CairnCounter, Message, RecentReports, ScreenLayout } from '../components';
@@ -11,16 +10,13 @@ import { gap } from '../theme';
 import { formatDate } from '../utils';
 import JournalNotices from './JournalNotices';
 import LogReportButton from './LogReportButton';
+import { useReportCardActions } from './useReportCardActions';
 
 export default function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
     const reports = useFocusedJournal((state) => state.reports);
     const today = useToday();
-    const { deleteReport, resetReportsView } = useJournalActions();
-
-    const openReport = useCallback(
-        (reportId: string) => navigation.navigate('EditReport', { reportId }),
-        [navigation],
-    );
+    const { resetReportsView } = useJournalActions();
+    const cardActions = useReportCardActions();
 
     function openAllReports(): void {
         resetReportsView(null);
@@ -43,8 +39,7 @@ export default function DashboardScreen({ navigation }: TabScreenProps<'Dashboar
                     <RecentReports
                         reports={reports}
                         today={today}
-                        onOpen={openReport}
-                        onDelete={deleteReport}
+                        {...cardActions}
                         onSeeAll={openAllReports}
                     />
                 ) : (

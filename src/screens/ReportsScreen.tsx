@@ -1,6 +1,6 @@
 /** Every report by date, narrowed by the search text and the trail filter. */
 
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { EmptyState, ScreenLayout } from '../components';
 import {
@@ -18,17 +18,18 @@ import {
     useToday,
 } from '../hooks';
 import { filterReportsByTrail, searchReports } from '../models';
-import type { TabScreenProps } from '../navigation/routes';
 import { formatSubsetCount } from '../utils';
 import JournalNotices from './JournalNotices';
 import LogReportButton from './LogReportButton';
+import { useReportCardActions } from './useReportCardActions';
 
-export default function ReportsScreen({ navigation }: TabScreenProps<'Reports'>) {
+export default function ReportsScreen() {
     const reports = useFocusedJournal((state) => state.reports);
     const searchText = useFocusedJournal((state) => state.searchText);
     const trailFilter = useFocusedJournal((state) => state.trailFilter);
     const viewResetCount = useFocusedJournal((state) => state.viewResetCount);
-    const { setSearchText, clearTrailFilter, deleteReport } = useJournalActions();
+    const { setSearchText, clearTrailFilter } = useJournalActions();
+    const cardActions = useReportCardActions();
     const today = useToday();
 
     const query = useDebouncedQuery(searchText);
@@ -44,10 +45,6 @@ export default function ReportsScreen({ navigation }: TabScreenProps<'Reports'>)
     const yearStrip = useMemo(
         () => (trailName ? <YearStrip trailReports={trailReports} today={today} /> : null),
         [trailName, trailReports, today],
-    );
-    const openReport = useCallback(
-        (reportId: string) => navigation.navigate('EditReport', { reportId }),
-        [navigation],
     );
 
     if (reports.length === 0) {
@@ -86,8 +83,7 @@ export default function ReportsScreen({ navigation }: TabScreenProps<'Reports'>)
                     header={yearStrip}
                     key={`${viewResetCount}:${trailFilter}:${query}`}
                     today={today}
-                    onOpen={openReport}
-                    onDelete={deleteReport}
+                    {...cardActions}
                 />
             ) : (
                 <NoMatches pluralNoun="reports" query={query} onClear={() => setSearchText('')} />
