@@ -9,6 +9,7 @@ export const sceneColors = {
         farRidgeHighlight: '#6b3c9c',
         nearRidge: '#27154a',
         ground: '#150d26',
+        badge: '#1f1240',
     },
     overcast: {
         sky: ['#151518', '#1f1d27', '#2c2839'],
@@ -18,6 +19,7 @@ export const sceneColors = {
         farRidgeHighlight: '#322e40',
         nearRidge: '#1c1a23',
         ground: '#151419',
+        badge: '#403e48',
     },
 } as const;
 
@@ -33,5 +35,4 @@ export const stoneColors = {
 export const sceneLighting = {
     highlight: '#ffffff',
     shadow: '#08040f',
-    badge: 'rgba(255, 255, 255, 0.14)',
 } as const;

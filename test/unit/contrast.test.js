@@ -7,6 +7,7 @@ test.each([
     ...gradients.button.map((background) => [palette.textStrong, background]),
     ...sceneColors.dusk.sky.map((background) => [palette.accentTextBright, background]),
     ...Object.values(conditionThemes).map((theme) => [theme.textColor, theme.badgeColor]),
+    ...Object.values(sceneColors).map((colors) => [palette.textStrong, colors.badge]),
     [palette.textStrong, palette.dangerSurface],
 ])('%s on %s reaches 4.5:1', (textColor, backgroundColor) => {
     expect(getContrastRatio(textColor, backgroundColor)).toBeGreaterThanOrEqual(4.5);

@@ -3,7 +3,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { countReportsToNextStone, getStoneCount } from '../../models';
-import { gap, palette, radius, sceneLighting, sizes } from '../../theme';
+import { gap, palette, radius, sceneColors, sizes } from '../../theme';
 import { formatCount, formatNumber, pluralizeNoun } from '../../utils';
 import { Typography } from '../common';
 import Cairn from './Cairn';
@@ -30,6 +30,7 @@ export default function CairnCounter({ total, todayCount }: CairnCounterProps) {
     const totalWidth = textWidth + cairnSize / 4;
 
     const isEmpty = total === 0;
+    const lighting = isEmpty ? 'overcast' : 'dusk';
     const remainingCount = countReportsToNextStone(total);
     const todayText = `${formatNumber(todayCount)} today`;
 
@@ -40,7 +41,7 @@ export default function CairnCounter({ total, todayCount }: CairnCounterProps) {
             aria-label={`${formatCount(total, 'report')}, ${todayText}`}
             style={[styles.scene, { minHeight: sceneWidth * SCENE_HEIGHT_RATIO }]}
         >
-            <Landscape lighting={isEmpty ? 'overcast' : 'dusk'} />
+            <Landscape lighting={lighting} />
             <View style={[styles.cairn, isEmpty && styles.emptyCairn]}>
                 <Cairn
                     stoneCount={getStoneCount(total)}
@@ -52,7 +53,7 @@ export default function CairnCounter({ total, todayCount }: CairnCounterProps) {
                 <Typography variant="body" color={palette.accentTextBright} style={styles.unit}>
                     {pluralizeNoun('report', total)}
                 </Typography>
-                <View style={styles.todayBadge}>
+                <View style={[styles.todayBadge, { backgroundColor: sceneColors[lighting].badge }]}>
                     <Typography variant="label" testID="cairn-today">
                         {todayText}
                     </Typography>
@@ -94,7 +95,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: 12,
         paddingVertical: gap.xs,
         borderRadius: radius.pill,
-        backgroundColor: sceneLighting.badge,
     },
     milestone: { marginTop: 'auto' },
 });
