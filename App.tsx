@@ -1,5 +1,6 @@
 /** Cairnbook's root: providers and navigation, on the device that the entry point passes in. */
 
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,6 +27,7 @@ export default function App({ device }: AppProps) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.page}>
             <KeyboardProvider>
                 <StatusBar style="light" />
+                <NavigationBar style="light" />
                 <DeviceContext value={device}>
                     <JournalStoreContext value={store}>
                         <DoubleTapGuard>

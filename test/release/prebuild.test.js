@@ -109,3 +109,15 @@ test("Android's date dialog follows the dark theme, with the app's accent", () =
     expect(styles).toContain('name="colorAccent"');
     expect(styles).not.toContain('Theme.AppCompat.Light');
 });
+
+test('iOS adopts the scene life cycle, without which it stops at launch on iOS 27', () => {
+    expect(readOutputFile('ios/Cairnbook/Info.plist')).toMatch(
+        /UIApplicationSceneManifest[^]*UISceneDelegateClassName<\/key>\s*<string>\w*SceneDelegate</,
+    );
+});
+
+test("Android's navigation bar has light buttons and no scrim", () => {
+    const styles = readOutputFile('android/app/src/main/res/values/styles.xml');
+    expect(styles).toMatch(/"android:enforceNavigationBarContrast"[^>]*>false</);
+    expect(styles).toMatch(/"android:windowLightNavigationBar"[^>]*>false</);
+});
