@@ -4,10 +4,10 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { DoubleTapGuard } from './src/components';
 import { DeviceContext, JournalStoreContext, useAppLifecycle } from './src/hooks';
 import { RootNavigator } from './src/navigation';
 import { FailureBoundary } from './src/screens';
@@ -30,7 +30,7 @@ export default function App({ device }: AppProps) {
                 <NavigationBar style="light" />
                 <DeviceContext value={device}>
                     <JournalStoreContext value={store}>
-                        <DoubleTapGuard>
+                        <GestureHandlerRootView>
                             <View style={styles.column}>
                                 {isReady && (
                                     <FailureBoundary>
@@ -38,7 +38,7 @@ export default function App({ device }: AppProps) {
                                     </FailureBoundary>
                                 )}
                             </View>
-                        </DoubleTapGuard>
+                        </GestureHandlerRootView>
                     </JournalStoreContext>
                 </DeviceContext>
             </KeyboardProvider>

@@ -7,7 +7,12 @@ import { DateDisplay } from '../src/components';
 import type { DatePickerProps } from '../src/services';
 import { isCalendarDate } from '../src/utils';
 
-export default function BrowserDatePicker({ value, maximumDate, onChange }: DatePickerProps) {
+export default function BrowserDatePicker({
+    value,
+    maximumDate,
+    isDisabled,
+    onChange,
+}: DatePickerProps) {
     return (
         <View>
             <View aria-hidden>
@@ -17,6 +22,7 @@ export default function BrowserDatePicker({ value, maximumDate, onChange }: Date
                 type="date"
                 aria-label="Date"
                 required
+                disabled={isDisabled}
                 value={value}
                 max={maximumDate}
                 onClick={({ currentTarget }) => currentTarget.showPicker()}

@@ -4,7 +4,7 @@ import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { mersenne } from 'pure-rand/generator/mersenne';
 
 import { createReport, type Report } from '../src/models';
-import { MAX_REPORTS_PER_SHARD } from '../src/services/journalRepository';
+import { MAX_REPORTS_PER_SHARD } from '../src/services/shardBatch';
 import { getShardKey, type KeyValueStorage } from '../src/services/storage';
 import { addCalendarDays, getMonthIndex, type CalendarDate } from '../src/utils/calendar';
 import { CONDITIONS_BY_MONTH, NOTES_BY_CONDITION, TRAIL_NAMES } from './sampleContent';

@@ -25,6 +25,14 @@
                 scrollbar-width: none;
                 text-rendering: geometricPrecision;
             }
+            /* As on a phone, a field has no focus outline, and a note grows with its text. */
+            input,
+            textarea {
+                outline: none;
+            }
+            textarea {
+                field-sizing: content;
+            }
             /* Inactive screens keep their layout, as on a phone. Otherwise lists measure zero. */
             #root [style*='display: none'] {
                 display: flex !important;

@@ -12,6 +12,7 @@ export default function AndroidDatePicker(props: DatePickerProps) {
     return (
         <DatePickerButton
             date={props.value}
+            isDisabled={props.isDisabled}
             onOpen={() => DateTimePickerAndroid.open(createPickerOptions(props))}
         />
     );

@@ -7,17 +7,23 @@ import { formatDate, type CalendarDate } from '../utils';
 
 interface DatePickerButtonProps {
     date: CalendarDate;
+    isDisabled: boolean;
     onOpen: () => void;
 }
 
-export default function DatePickerButton({ date, onOpen }: DatePickerButtonProps) {
+export default function DatePickerButton({ date, isDisabled, onOpen }: DatePickerButtonProps) {
     function openPicker(): void {
         Keyboard.dismiss();
         onOpen();
     }
 
     return (
-        <Touchable aria-label="Date" aria-valuetext={formatDate(date, 'full')} onPress={openPicker}>
+        <Touchable
+            aria-label="Date"
+            aria-valuetext={formatDate(date, 'full')}
+            disabled={isDisabled}
+            onPress={openPicker}
+        >
             <DateDisplay date={date} />
         </Touchable>
     );

@@ -22,10 +22,18 @@ export default function IosDatePicker(props: DatePickerProps) {
 
     return (
         <>
-            <DatePickerButton date={props.value} onOpen={() => setIsOpen(true)} />
+            <DatePickerButton
+                date={props.value}
+                isDisabled={props.isDisabled}
+                onOpen={() => setIsOpen(true)}
+            />
             {isOpen && (
                 <Modal transparent animationType="fade" onRequestClose={closeSheet}>
-                    <View style={styles.backdrop} onAccessibilityEscape={closeSheet}>
+                    <View
+                        collapsable={false}
+                        style={styles.backdrop}
+                        onAccessibilityEscape={closeSheet}
+                    >
                         <Pressable
                             accessible={false}
                             onPress={closeSheet}

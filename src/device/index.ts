@@ -5,18 +5,17 @@ import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
 import type { Device } from '../services';
+import AndroidDatePicker from './AndroidDatePicker';
+import { pickFile, saveFile } from './files';
 import { playHaptic } from './haptics';
+import IosDatePicker from './IosDatePicker';
 import { createIosStorage } from './iosStorage';
 
 export const phoneDevice: Device = {
     storage: Platform.OS === 'ios' ? createIosStorage() : AsyncStorage,
     createId: randomUUID,
     playHaptic,
-    // A getter, so that the picker library is evaluated with the form and not at launch.
-    get DatePicker() {
-        /* eslint-disable @typescript-eslint/no-require-imports */
-        return Platform.OS === 'ios'
-            ? require('./IosDatePicker').default
-            : require('./AndroidDatePicker').default;
-    },
+    saveFile,
+    pickFile,
+    DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
 };

@@ -1,7 +1,7 @@
 /** Converts between the app's calendar dates and the instants that both native pickers use. */
 
 import type { DatePickerProps } from '../services';
-import { getEndOfLocalDay, getLocalDate, getLocalMidday } from '../utils';
+import { createDateFormatter, getEndOfLocalDay, getLocalDate, getLocalMidday } from '../utils';
 
 interface PickerOptions {
     mode: 'date';
@@ -15,12 +15,13 @@ export function createPickerOptions({
     maximumDate,
     onChange,
 }: DatePickerProps): PickerOptions {
+    const formatter = createDateFormatter();
     return {
         mode: 'date',
         // The pickers keep the time of day, and no clock change moves midday to another date.
-        value: getLocalMidday(value),
+        value: getLocalMidday(value, formatter),
         // iOS compares instants, so an earlier maximum would exclude today's midday.
-        maximumDate: getEndOfLocalDay(maximumDate),
+        maximumDate: getEndOfLocalDay(maximumDate, formatter),
         onValueChange: (_event, selectedDate) => onChange(getLocalDate(selectedDate.getTime())),
     };
 }

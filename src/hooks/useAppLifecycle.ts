@@ -18,6 +18,8 @@ export function useAppLifecycle(store: JournalStore): { isReady: boolean } {
     useEffect(() => {
         void store.actions.openJournal();
         const subscription = AppState.addEventListener('change', (appState) => {
+            // iOS can end an app from its switcher, where the app is only inactive.
+            if (appState !== 'active') void store.actions.persistDraft();
             if (appState === 'background') void store.actions.closeUndoWindow();
         });
         return () => subscription.remove();

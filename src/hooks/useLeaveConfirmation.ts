@@ -9,11 +9,16 @@ interface LeaveConfirmation {
     cancelLeave: () => void;
 }
 
-/** Covers the header's Back, Android's back button and iOS's back swipe. */
-export function useLeaveConfirmation(isRequired: boolean): LeaveConfirmation {
+/**
+ * Covers the header's Back, Android's back button and iOS's back swipe. While `isLocked`, they do
+ * nothing, because a pending write can no longer be discarded.
+ */
+export function useLeaveConfirmation(isRequired: boolean, isLocked: boolean): LeaveConfirmation {
     const navigation = useNavigation();
     const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
-    usePreventRemove(isRequired, ({ data }) => setPendingAction(data.action));
+    usePreventRemove(isRequired || isLocked, ({ data }) => {
+        if (!isLocked) setPendingAction(data.action);
+    });
 
     return {
         isPending: pendingAction !== null,

@@ -17,8 +17,7 @@ export const MAX_NOTE_LENGTH = 280;
 
 export interface ReportDraft {
     trailName: string;
-    /** Null until the user picks a date. It stands for today, also after midnight. */
-    date: CalendarDate | null;
+    date: CalendarDate;
     condition: Condition | null;
     note: string;
 }
@@ -35,24 +34,47 @@ export interface DraftValidation {
     fields: ReportFields | null;
 }
 
-export const EMPTY_DRAFT: ReportDraft = { trailName: '', date: null, condition: null, note: '' };
+export function createBlankDraft(date: CalendarDate, trailName = ''): ReportDraft {
+    return { trailName, date, condition: null, note: '' };
+}
 
 export function createDraft({ trailName, date, condition, note }: ReportFields): ReportDraft {
     return { trailName, date, condition, note: note ?? '' };
 }
 
+export function areDraftsIdentical(first: ReportDraft, second: ReportDraft): boolean {
+    return (Object.keys(first) as DraftField[]).every((field) => first[field] === second[field]);
+}
+
+function cleanDraft(draft: ReportDraft): ReportDraft {
+    return { ...draft, trailName: cleanSingleLine(draft.trailName), note: cleanText(draft.note) };
+}
+
+/** True if both would be saved as the same report. */
 export function areDraftsEqual(first: ReportDraft, second: ReportDraft): boolean {
-    return (
-        cleanSingleLine(first.trailName) === cleanSingleLine(second.trailName) &&
-        first.date === second.date &&
-        first.condition === second.condition &&
-        cleanText(first.note) === cleanText(second.note)
-    );
+    return areDraftsIdentical(cleanDraft(first), cleanDraft(second));
 }
 
 function getLengthError(length: number, maxLength: number): string | undefined {
     const excessLength = length - maxLength;
     return excessLength > 0 ? `${formatCount(excessLength, 'character')} too long` : undefined;
+}
+
+function isWithinLimit(text: string, maxLength: number): boolean {
+    return text.length <= maxLength || countCodePoints(text) <= maxLength;
+}
+
+export function areFieldsWithinLimits({ trailName, note }: ReportFields): boolean {
+    return (
+        isWithinLimit(trailName, MAX_TRAIL_NAME_LENGTH) &&
+        isWithinLimit(note ?? '', MAX_NOTE_LENGTH)
+    );
+}
+
+/** `trailName` must have passed through `cleanSingleLine`. */
+export function getTrailNameError(trailName: string): string | undefined {
+    if (isBlank(trailName)) return 'Enter a trail name';
+    return getLengthError(countCodePoints(trailName), MAX_TRAIL_NAME_LENGTH);
 }
 
 function getDateError(date: CalendarDate, today: CalendarDate): string | undefined {
@@ -69,16 +91,11 @@ export function validateDraft(
     today: CalendarDate,
     storedDate: CalendarDate | null = null,
 ): DraftValidation {
-    const trailName = cleanSingleLine(draft.trailName);
-    const date = draft.date ?? today;
-    const { condition } = draft;
-    const note = cleanText(draft.note);
+    const { trailName, date, condition, note } = cleanDraft(draft);
     const lengths = { trailName: countCodePoints(trailName), note: countCodePoints(note) };
 
     const errors: DraftErrors = {
-        trailName: isBlank(trailName)
-            ? 'Enter a trail name'
-            : getLengthError(lengths.trailName, MAX_TRAIL_NAME_LENGTH),
+        trailName: getTrailNameError(trailName),
         date: date === storedDate ? undefined : getDateError(date, today),
         condition: condition === null ? 'Choose a condition' : undefined,
         note: getLengthError(lengths.note, MAX_NOTE_LENGTH),

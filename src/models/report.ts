@@ -41,7 +41,6 @@ export function applyReportEdit(report: Report, fields: ReportFields, timestamp:
         ...report,
         ...fields,
         trailKey: getTrailKey(fields.trailName),
-        // Increases on every save, even if the system clock was set back.
-        updatedAt: Math.max(timestamp, report.updatedAt + 1),
+        updatedAt: timestamp,
     };
 }

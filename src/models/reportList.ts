@@ -2,7 +2,6 @@
 
 import { compareText, findSortedIndex, type CalendarDate } from '../utils';
 import type { Report } from './report';
-import { updateTrailCache } from './trail';
 
 export type ReportList = readonly Report[];
 
@@ -15,21 +14,26 @@ export function compareReports(first: Report, second: Report): number {
     );
 }
 
-/** Returns the list after `previous` became `next`. Soft-deleted reports are not listed. */
-export function applyReportChange(
+/** Each of `changedReports` replaces the report with its id. Soft-deleted ones are not listed. */
+export function applyReportChanges(
     reports: ReportList,
-    previous: Report | undefined,
-    next: Report,
+    changedReports: readonly Report[],
 ): ReportList {
-    const result = reports.slice();
-    if (previous?.deletedAt === null) {
-        result.splice(findSortedIndex(result, previous, compareReports), 1);
-    }
-    if (next.deletedAt === null) {
-        result.splice(findSortedIndex(result, next, compareReports), 0, next);
-    }
-    updateTrailCache(reports, result, previous?.trailKey, next.trailKey);
-    return result;
+    const changedIds = new Set(changedReports.map((report) => report.id));
+    return insertReports(
+        reports.filter((report) => !changedIds.has(report.id)),
+        changedReports,
+    );
+}
+
+/** No id of `newReports` may be listed already. Soft-deleted ones are not listed. */
+export function insertReports(reports: ReportList, newReports: readonly Report[]): ReportList {
+    const liveReports = newReports.filter((report) => report.deletedAt === null);
+    if (liveReports.length === 0) return reports;
+    if (liveReports.length > 1) return reports.concat(liveReports).sort(compareReports);
+    // The usual case needs no sort.
+    const index = findSortedIndex(reports, liveReports[0], compareReports);
+    return reports.slice(0, index).concat(liveReports, reports.slice(index));
 }
 
 export function countReportsOnDate(reports: ReportList, date: CalendarDate): number {

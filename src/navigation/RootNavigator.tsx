@@ -1,4 +1,4 @@
-/** The four tabs, and the stack that shows Edit Report above them. */
+/** The four tabs, and the stack that shows Edit Report and Backup above them. */
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
     DashboardScreen,
     loadAddReportScreen,
+    loadBackupScreen,
     loadEditReportScreen,
     loadReportsScreen,
     loadTrailsScreen,
@@ -49,6 +50,7 @@ export default function RootNavigator() {
                     getComponent={loadEditReportScreen}
                     getId={({ params }) => params.reportId}
                 />
+                <Stack.Screen name="Backup" getComponent={loadBackupScreen} />
             </Stack.Navigator>
         </NavigationContainer>
     );

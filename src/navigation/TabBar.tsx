@@ -11,11 +11,12 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Icon, Touchable, Typography } from '../components';
 import { gradients, maxFontScales, palette, sizes } from '../theme';
 
+/** In the order of the navigator's routes. */
 const TABS = [
-    { route: 'Dashboard', label: 'Dashboard', icon: 'home', testID: 'tab-dashboard' },
-    { route: 'AddReport', label: 'Add Report', icon: 'add-circle', testID: 'tab-add' },
-    { route: 'Reports', label: 'Reports', icon: 'journal', testID: 'tab-reports' },
-    { route: 'Trails', label: 'Trails', icon: 'trail-sign', testID: 'tab-trails' },
+    { label: 'Dashboard', icon: 'home', testID: 'tab-dashboard' },
+    { label: 'Add Report', icon: 'add-circle', testID: 'tab-add' },
+    { label: 'Reports', icon: 'journal', testID: 'tab-reports' },
+    { label: 'Trails', icon: 'trail-sign', testID: 'tab-trails' },
 ] as const;
 
 // iOS has no accessibility trait for the 'tab' role.
@@ -23,6 +24,14 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export default function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     const setTabBarHeight = use(BottomTabBarHeightCallbackContext);
+
+    function pressTab(index: number): void {
+        const { key, name } = state.routes[index];
+        // On the current tab, this event scrolls its list to the top.
+        navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+        navigation.navigate(name);
+    }
+
     return (
         <View
             style={{ paddingBottom: insets.bottom }}
@@ -34,17 +43,17 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
                 end={[1, 0]}
                 style={styles.line}
             />
-            <View role="tablist" style={styles.tabs}>
-                {TABS.map(({ route, label, icon, testID }) => {
-                    const isSelected = state.routes[state.index].name === route;
+            <View collapsable={false} role="tablist" style={styles.tabs}>
+                {TABS.map(({ label, icon, testID }, index) => {
+                    const isSelected = index === state.index;
                     const color = isSelected ? palette.accentText : palette.textMuted;
                     return (
                         <Touchable
-                            key={route}
+                            key={label}
                             role={TAB_ROLE}
                             aria-label={label}
                             aria-selected={isSelected}
-                            onPress={() => navigation.navigate(route)}
+                            onPress={() => pressTab(index)}
                             testID={testID}
                             style={styles.tab}
                         >

@@ -4,17 +4,15 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ReportDraft } from '../models';
-
 export type StackRoutes = {
     Tabs: undefined;
     EditReport: { reportId: string };
+    Backup: undefined;
 };
 
 export type TabRoutes = {
     Dashboard: undefined;
-    /** `prefill` is merged into the draft, whose other fields keep their values. */
-    AddReport: { prefill: Partial<ReportDraft> } | undefined;
+    AddReport: undefined;
     Reports: undefined;
     Trails: undefined;
 };

@@ -1,57 +1,96 @@
-/** The form for a new report. It stays mounted, so a draft survives a change of tab. */
+/** The form for a new report. The store owns its draft. */
 
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
 import { ScreenLayout } from '../components';
 import { ReportForm, SaveButton } from '../components/form';
-import { useFocusedJournal, useJournalActions, useReportForm } from '../hooks';
-import { EMPTY_DRAFT, getRecentTrails, type ReportFields } from '../models';
-import type { TabScreenProps } from '../navigation/routes';
+import {
+    useFocusedJournal,
+    useJournal,
+    useJournalActions,
+    useReportForm,
+    useToday,
+    useWriteStatus,
+} from '../hooks';
+import {
+    areDraftsEqual,
+    areDraftsIdentical,
+    createBlankDraft,
+    getRecentTrails,
+    type ReportFields,
+} from '../models';
 import JournalNotices from './JournalNotices';
+import StartOverButton from './StartOverButton';
 
-export default function AddReportScreen({ navigation, route }: TabScreenProps<'AddReport'>) {
+export default function AddReportScreen() {
+    // Each draft gets a new form, without the errors and scroll offsets of the last one.
+    return <DraftForm key={useJournal((state) => state.draftReportId)} />;
+}
+
+function DraftForm() {
+    const navigation = useNavigation();
     const reports = useFocusedJournal((state) => state.reports);
     const trails = useMemo(() => getRecentTrails(reports), [reports]);
-    const { addReport } = useJournalActions();
-    const form = useReportForm(EMPTY_DRAFT);
+    const draft = useJournal((state) => state.draft);
+    const prefilledTrailName = useJournal((state) => state.prefilledTrailName);
+    const isLocked = useJournal((state) => state.isDraftLocked);
+    const { prefillTrailName, setDraft, saveDraft } = useJournalActions();
+    const { status, trackWrite } = useWriteStatus();
+
+    const today = useToday();
+    const blankDraft = createBlankDraft(today, prefilledTrailName);
+    const form = useReportForm({
+        draft: draft ?? blankDraft,
+        today,
+        isLocked,
+        onChange: (values) => setDraft(areDraftsIdentical(values, blankDraft) ? null : values),
+    });
+
     const trailNameRef = useRef<TextInput>(null);
-    // Remounts the fields after each save, which resets their scroll offsets.
-    const [saveCount, setSaveCount] = useState(0);
-
-    const { updateDraft } = form;
-    const prefill = route.params?.prefill;
-    useLayoutEffect(() => {
-        if (prefill) updateDraft(prefill);
-    }, [prefill, updateDraft]);
-
+    const hasLeftSinceSave = useRef(false);
     const handleScreenFocus = useEffectEvent(() => {
-        if (trails.length === 0 && !form.isDirty) trailNameRef.current?.focus();
+        if (trails.length === 0 && !draft) trailNameRef.current?.focus();
     });
     const handleScreenBlur = useEffectEvent(() => {
+        hasLeftSinceSave.current = true;
         Keyboard.dismiss();
-        // An abandoned empty form starts the next visit without errors.
-        if (!form.isDirty) form.resetForm();
+        if (isLocked || !areDraftsEqual(form.draft, blankDraft)) return;
+        setDraft(null);
+        prefillTrailName('');
+        form.resetTouchedFields();
     });
     const isFocused = useIsFocused();
-    useEffect(() => (isFocused ? handleScreenFocus() : handleScreenBlur()), [isFocused]);
+    useEffect(() => {
+        if (isFocused) handleScreenFocus();
+    }, [isFocused]);
+    useEffect(() => navigation.addListener('blur', () => handleScreenBlur()), [navigation]);
 
     async function saveReport(fields: ReportFields): Promise<void> {
-        const isSaved = await addReport(fields);
-        if (!isSaved) return;
-        form.resetForm();
-        setSaveCount(saveCount + 1);
-        if (navigation.isFocused()) navigation.goBack();
+        hasLeftSinceSave.current = false;
+        const isSaved = await trackWrite(() => saveDraft(fields));
+        // A user who left during the write and came back wants to log another report.
+        if (isSaved && !hasLeftSinceSave.current) navigation.goBack();
     }
 
     return (
         <ScreenLayout
             title="Add Report"
-            notices={<JournalNotices />}
-            mainAction={<SaveButton form={form} onSave={saveReport} />}
+            headerAction={draft && <StartOverButton draft={draft} isDisabled={isLocked} />}
+            mainAction={
+                <>
+                    <JournalNotices hasFailedWrite={status === 'failed'} />
+                    <SaveButton form={form} onSave={saveReport} />
+                </>
+            }
         >
-            <ReportForm key={saveCount} form={form} trails={trails} trailNameRef={trailNameRef} />
+            <ReportForm
+                key={prefilledTrailName}
+                form={form}
+                trails={trails}
+                trailNameRef={trailNameRef}
+            />
         </ScreenLayout>
     );
 }

@@ -3,53 +3,63 @@
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ConfirmDialog, EmptyState, ScreenLayout } from '../components';
+import { Button, Dialog, EmptyState, ScreenLayout } from '../components';
 import { ReportForm, SaveButton } from '../components/form';
-import { useJournal, useJournalActions, useLeaveConfirmation, useReportForm } from '../hooks';
 import {
+    useJournal,
+    useJournalActions,
+    useLeaveConfirmation,
+    useReportForm,
+    useToday,
+    useWriteStatus,
+} from '../hooks';
+import {
+    areDraftsEqual,
+    createBlankDraft,
     createDraft,
-    EMPTY_DRAFT,
     findReport,
     getRecentTrails,
-    type ReportFields,
 } from '../models';
 import type { StackScreenProps } from '../navigation/routes';
 import { gap } from '../theme';
 import JournalNotices from './JournalNotices';
-
-type EditStep = 'editing' | 'confirmingDelete' | 'deleting' | 'finished';
 
 export default function EditReportScreen({ navigation, route }: StackScreenProps<'EditReport'>) {
     const { reportId } = route.params;
     const reports = useJournal((state) => state.reports);
     const report = useMemo(() => findReport(reports, reportId), [reports, reportId]);
     const { updateReport, deleteReport } = useJournalActions();
+    const { status, trackWrite } = useWriteStatus();
+    const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+    const isEditable = status === 'idle' || status === 'failed';
 
-    const [initialDraft] = useState(() => (report ? createDraft(report) : EMPTY_DRAFT));
+    const today = useToday();
     const [trails] = useState(() => getRecentTrails(reports));
-    const [step, setStep] = useState<EditStep>('editing');
-    const form = useReportForm(initialDraft);
+    const [initialDraft] = useState(() => (report ? createDraft(report) : createBlankDraft(today)));
+    const [draft, setDraft] = useState(initialDraft);
+    const form = useReportForm({
+        draft,
+        today,
+        storedDate: initialDraft.date,
+        isLocked: !isEditable,
+        onChange: setDraft,
+    });
     const leaveConfirmation = useLeaveConfirmation(
-        form.isDirty && report !== undefined && step !== 'finished',
+        isEditable && report !== undefined && !areDraftsEqual(draft, initialDraft),
+        status === 'pending',
     );
 
     // In an effect, so that the leave confirmation is off before the screen closes.
     useEffect(() => {
-        if (step === 'finished') navigation.goBack();
-    }, [step, navigation]);
+        if (status === 'succeeded') navigation.goBack();
+    }, [status, navigation]);
 
-    async function saveReport(fields: ReportFields): Promise<void> {
-        const isSaved = await updateReport(reportId, fields);
-        if (isSaved) setStep('finished');
+    function confirmDelete(): void {
+        setIsConfirmingDelete(false);
+        void trackWrite(() => deleteReport(reportId));
     }
 
-    async function confirmDelete(): Promise<void> {
-        setStep('deleting');
-        const isDeleted = await deleteReport(reportId);
-        setStep(isDeleted ? 'finished' : 'editing');
-    }
-
-    if (!report && step === 'editing') {
+    if (!report && isEditable) {
         return (
             <ScreenLayout
                 title="Edit Report"
@@ -68,38 +78,44 @@ export default function EditReportScreen({ navigation, route }: StackScreenProps
         <ScreenLayout
             title="Edit Report"
             onBack={navigation.goBack}
-            notices={<JournalNotices />}
             mainAction={
-                <View style={styles.actions}>
-                    <Button
-                        label="Delete"
-                        variant="danger"
-                        icon="trash-outline"
-                        onPress={() => setStep('confirmingDelete')}
-                    />
-                    <SaveButton form={form} onSave={saveReport} />
-                </View>
+                <>
+                    <JournalNotices hasFailedWrite={status === 'failed'} />
+                    <View style={styles.actions}>
+                        <Button
+                            label="Delete"
+                            variant="danger"
+                            icon="trash-outline"
+                            isDisabled={!isEditable}
+                            onPress={() => setIsConfirmingDelete(true)}
+                        />
+                        <SaveButton
+                            form={form}
+                            onSave={(fields) => trackWrite(() => updateReport(reportId, fields))}
+                        />
+                    </View>
+                </>
             }
         >
             <ReportForm form={form} trails={trails} />
-            {step === 'confirmingDelete' && (
-                <ConfirmDialog
+            {isConfirmingDelete && (
+                <Dialog
                     title="Delete this report?"
                     description="It will be removed from your logbook."
-                    confirmLabel="Delete"
-                    cancelLabel="Cancel"
-                    onConfirm={confirmDelete}
-                    onCancel={() => setStep('editing')}
+                    cancelButton={{ label: 'Cancel', onPress: () => setIsConfirmingDelete(false) }}
+                    confirmButton={{ label: 'Delete', variant: 'danger', onPress: confirmDelete }}
                 />
             )}
             {leaveConfirmation.isPending && (
-                <ConfirmDialog
+                <Dialog
                     title="Discard your changes?"
                     description="Your edits to this report haven’t been saved."
-                    confirmLabel="Discard"
-                    cancelLabel="Keep editing"
-                    onConfirm={leaveConfirmation.confirmLeave}
-                    onCancel={leaveConfirmation.cancelLeave}
+                    cancelButton={{ label: 'Keep editing', onPress: leaveConfirmation.cancelLeave }}
+                    confirmButton={{
+                        label: 'Discard',
+                        variant: 'danger',
+                        onPress: leaveConfirmation.confirmLeave,
+                    }}
                 />
             )}
         </ScreenLayout>

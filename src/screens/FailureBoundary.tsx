@@ -11,7 +11,7 @@ const FAILURES = {
         icon: 'lock-closed-outline',
         title: 'Your journal couldn’t be opened',
         description:
-            'Nothing in it has been changed. If trying again doesn’t help, close Cairnbook completely and reopen it. Don’t uninstall it: that erases your reports.',
+            'Nothing in it has been changed. If trying again doesn’t help, close Cairnbook completely and reopen it. Reinstalling erases your reports, and only those in a backup file can be restored afterwards.',
     },
     unsupportedSchema: {
         icon: 'arrow-up-circle-outline',

@@ -4,37 +4,58 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { Notice } from '../components';
 import { useJournal, useJournalActions } from '../hooks';
-import { formatCount } from '../utils';
+import type { Report } from '../models';
+import { formatRelativeDate, getToday } from '../utils';
+import { useFailureMessage } from './useFailureMessage';
 
-const TOASTS = {
-    saved: { type: 'success', message: 'Report saved' },
-    writeFailed: { type: 'error', message: "Couldn't save — storage unavailable" },
-} as const;
+const SUCCESS_MESSAGES = {
+    saved: 'Report saved',
+    renamed: 'Trail renamed',
+    merged: 'Trails merged',
+    backupSaved: 'Backup saved',
+    restored: 'Backup restored',
+};
 
-export default function JournalNotices() {
+function describeDeletion(reports: readonly Report[]): { message: string; detail: string } {
+    if (reports.length > 1) {
+        const namesByKey = new Map(reports.map((report) => [report.trailKey, report.trailName]));
+        return {
+            message: `${reports.length} reports deleted`,
+            detail: [...namesByKey.values()].join(', '),
+        };
+    }
+    const { trailName, date } = reports[0];
+    return {
+        message: 'Report deleted',
+        detail: `${trailName} · ${formatRelativeDate(date, getToday(), 'short')}`,
+    };
+}
+
+interface JournalNoticesProps {
+    /** Keeps the failure message in view, where a toast would time out. */
+    hasFailedWrite?: boolean;
+}
+
+export default function JournalNotices({ hasFailedWrite }: JournalNoticesProps) {
     const isFocused = useIsFocused();
     const toast = useJournal((state) => state.toast);
-    const deletedCount = useJournal((state) => state.undoableReports.length);
-    const badRowCount = useJournal((state) => state.badRowCount);
-    const { dismissBadRowNotice, undoDeletions } = useJournalActions();
+    const undoableReports = useJournal((state) => state.undoableReports);
+    const failureMessage = useFailureMessage();
+    const { undoDeletions } = useJournalActions();
 
     if (!isFocused) return null;
     return (
         <>
-            {badRowCount > 0 && (
-                <Notice
-                    type="error"
-                    message={`${formatCount(badRowCount, 'damaged record')} set aside. The rest of your journal is here.`}
-                    action={{ label: 'OK', onPress: dismissBadRowNotice }}
-                />
+            {(hasFailedWrite || toast === 'writeFailed') && (
+                <Notice type="error" message={failureMessage} />
             )}
-            {toast && <Notice {...TOASTS[toast]} />}
-            {deletedCount > 0 && (
+            {toast && toast !== 'writeFailed' && (
+                <Notice type="success" message={SUCCESS_MESSAGES[toast]} />
+            )}
+            {undoableReports.length > 0 && (
                 <Notice
                     type="deletion"
-                    message={
-                        deletedCount === 1 ? 'Report deleted' : `${deletedCount} reports deleted`
-                    }
+                    {...describeDeletion(undoableReports)}
                     action={{ label: 'Undo', onPress: undoDeletions }}
                 />
             )}

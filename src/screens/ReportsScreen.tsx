@@ -1,50 +1,50 @@
-/** Every report by date, narrowed by the search text and the trail filter. */
+/** Every report by date, narrowed by the search and the filters. With a trail, it is its history. */
 
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { EmptyState, ScreenLayout } from '../components';
-import {
-    NoMatches,
-    ReportCardList,
-    SearchField,
-    TrailFilterChip,
-    YearStrip,
-} from '../components/lists';
-import {
-    useDebouncedQuery,
-    useFocusedJournal,
-    useJournalActions,
-    useSearchIndexing,
-    useToday,
-} from '../hooks';
-import { filterReportsByTrail, searchReports } from '../models';
+import { FilterChips, FilterOfferChip, ReportCardList, SearchField } from '../components/lists';
+import { YearStrip } from '../components/trails';
+import { useFocusedJournal, useJournalActions, useToday } from '../hooks';
 import { formatSubsetCount } from '../utils';
 import JournalNotices from './JournalNotices';
 import LogReportButton from './LogReportButton';
+import NoReportMatches from './NoReportMatches';
+import RenameTrailButton from './RenameTrailButton';
+import { useFilteredReports } from './useFilteredReports';
 import { useReportCardActions } from './useReportCardActions';
 
 export default function ReportsScreen() {
     const reports = useFocusedJournal((state) => state.reports);
-    const searchText = useFocusedJournal((state) => state.searchText);
-    const trailFilter = useFocusedJournal((state) => state.trailFilter);
+    const filter = useFocusedJournal((state) => state.filter);
+    const deletingIds = useFocusedJournal((state) => state.deletingIds);
     const viewResetCount = useFocusedJournal((state) => state.viewResetCount);
-    const { setSearchText, clearTrailFilter } = useJournalActions();
+    const { updateFilter, resetReportsView } = useJournalActions();
     const cardActions = useReportCardActions();
     const today = useToday();
 
-    const query = useDebouncedQuery(searchText);
-    const trailReports = useMemo(
-        () => filterReportsByTrail(reports, trailFilter),
-        [reports, trailFilter],
+    const { searchText, query, trailReports, matches, offered } = useFilteredReports(
+        reports,
+        filter,
     );
-    // Indexing runs during the debounce.
-    useSearchIndexing(trailReports, searchText !== '');
-    const matches = useMemo(() => searchReports(trailReports, query), [trailReports, query]);
-    const trailName = trailFilter === null ? undefined : trailReports.at(0)?.trailName;
+    const { trailKey, monthIndex } = filter;
+    const trailName = trailKey === null ? undefined : trailReports.at(0)?.trailName;
 
+    const selectMonth = useCallback(
+        (index: number | null) => updateFilter({ monthIndex: index }),
+        [updateFilter],
+    );
     const yearStrip = useMemo(
-        () => (trailName ? <YearStrip trailReports={trailReports} today={today} /> : null),
-        [trailName, trailReports, today],
+        () =>
+            trailName ? (
+                <YearStrip
+                    trailReports={trailReports}
+                    today={today}
+                    selectedMonthIndex={monthIndex}
+                    onSelectMonth={selectMonth}
+                />
+            ) : null,
+        [trailName, trailReports, today, monthIndex, selectMonth],
     );
 
     if (reports.length === 0) {
@@ -63,6 +63,17 @@ export default function ReportsScreen() {
         );
     }
 
+    const noMatches = (
+        <NoReportMatches
+            allReports={reports}
+            searchText={searchText}
+            hasFilterOffer={offered !== null}
+        />
+    );
+    // The tiles stay when a month has no matches. If nothing else narrows the list, they say why.
+    const hasSelectedTile = yearStrip !== null && monthIndex !== null;
+    const isNarrowedFurther = query.words.length > 0 || filter.condition !== null;
+
     return (
         <ScreenLayout
             title="Reports"
@@ -73,20 +84,39 @@ export default function ReportsScreen() {
             <SearchField
                 label="Search reports"
                 placeholder="Search trails and notes"
-                value={searchText}
-                onChangeText={setSearchText}
+                value={filter.text}
+                onChangeText={(text) => updateFilter({ text })}
             />
-            {trailName && <TrailFilterChip trailName={trailName} onRemove={clearTrailFilter} />}
-            {matches.length > 0 ? (
+            <FilterChips
+                filter={filter}
+                trailName={trailName}
+                onChange={resetReportsView}
+                trailingControl={
+                    trailKey !== null && (
+                        <RenameTrailButton allReports={reports} trailKey={trailKey} />
+                    )
+                }
+            />
+            {offered && (
+                <FilterOfferChip
+                    {...offered}
+                    onPress={() => resetReportsView({ ...filter, ...offered.offer, text: '' })}
+                />
+            )}
+            {matches.length > 0 || hasSelectedTile ? (
                 <ReportCardList
+                    key={`${viewResetCount}:${trailKey}:${searchText}`}
                     reports={matches}
+                    deletingIds={deletingIds}
                     header={yearStrip}
-                    key={`${viewResetCount}:${trailFilter}:${query}`}
+                    footer={matches.length === 0 && isNarrowedFurther ? noMatches : null}
                     today={today}
+                    query={query}
+                    isDateFirst={trailKey !== null}
                     {...cardActions}
                 />
             ) : (
-                <NoMatches pluralNoun="reports" query={query} onClear={() => setSearchText('')} />
+                noMatches
             )}
         </ScreenLayout>
     );

@@ -1,9 +1,10 @@
 /** Every trail from A to Z. A row opens Reports, filtered to that trail. */
 
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { EmptyState, ScreenLayout } from '../components';
-import { NoMatches, SearchField, TrailRow, VirtualList } from '../components/lists';
+import { NoMatches, SearchField, VirtualList } from '../components/lists';
+import { TrailRow } from '../components/trails';
 import { useDebouncedQuery, useFocusedJournal, useJournalActions, useToday } from '../hooks';
 import { searchTrails, getTrails } from '../models';
 import type { TabScreenProps } from '../navigation/routes';
@@ -13,17 +14,17 @@ import LogReportButton from './LogReportButton';
 
 export default function TrailsScreen({ navigation }: TabScreenProps<'Trails'>) {
     const reports = useFocusedJournal((state) => state.reports);
-    const { resetReportsView } = useJournalActions();
+    const searchText = useFocusedJournal((state) => state.trailSearchText);
+    const { resetReportsView, setTrailSearchText } = useJournalActions();
     const today = useToday();
-    const [searchText, setSearchText] = useState('');
 
     const query = useDebouncedQuery(searchText);
-    const trails = getTrails(reports);
+    const trails = useMemo(() => getTrails(reports), [reports]);
     const matches = useMemo(() => searchTrails(trails, query), [trails, query]);
 
     const openTrail = useCallback(
         (trailKey: string) => {
-            resetReportsView(trailKey);
+            resetReportsView({ trailKey });
             navigation.navigate('Reports');
         },
         [navigation, resetReportsView],
@@ -55,7 +56,7 @@ export default function TrailsScreen({ navigation }: TabScreenProps<'Trails'>) {
                 label="Search trails"
                 placeholder="Search trails"
                 value={searchText}
-                onChangeText={setSearchText}
+                onChangeText={setTrailSearchText}
             />
             {matches.length > 0 ? (
                 <VirtualList
@@ -67,7 +68,11 @@ export default function TrailsScreen({ navigation }: TabScreenProps<'Trails'>) {
                     key={query}
                 />
             ) : (
-                <NoMatches pluralNoun="trails" query={query} onClear={() => setSearchText('')} />
+                <NoMatches
+                    pluralNoun="trails"
+                    query={query}
+                    onClear={() => setTrailSearchText('')}
+                />
             )}
         </ScreenLayout>
     );

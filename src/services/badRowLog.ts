@@ -15,6 +15,8 @@ interface LogShard {
     key: string;
     /** Entries as JSON, so that equal entries are equal strings. */
     entries: string[];
+    /** The length of the shard's JSON. */
+    length: number;
 }
 
 // At 3 bytes per UTF-16 code unit, a shard stays below the 2 MB that Android can read back.
@@ -48,18 +50,17 @@ async function readLog(
             const text = await storage.getItem(key);
             if (text === null) return { shards, nextIndex: index };
             const entries = tryParseJson(text);
-            if (Array.isArray(entries))
-                shards.push({ key, entries: entries.map((entry) => JSON.stringify(entry)) });
+            if (!Array.isArray(entries)) continue;
+            shards.push({
+                key,
+                entries: entries.map((entry) => JSON.stringify(entry)),
+                length: text.length,
+            });
         } catch (error) {
             failureCount += 1;
             if (failureCount === MAX_READ_FAILURE_COUNT) throw error;
         }
     }
-}
-
-function hasCapacity(shard: LogShard, newEntry: string): boolean {
-    const length = shard.entries.reduce((sum, entry) => sum + entry.length, newEntry.length);
-    return length <= MAX_SHARD_LENGTH;
 }
 
 /** Idempotent: entries that the log already holds are not added again. */
@@ -74,11 +75,12 @@ export async function appendBadRows(storage: KeyValueStorage, badRows: BadRow[])
     let lastShard = log.shards.at(-1);
     let { nextIndex } = log;
     for (const entry of newEntries) {
-        if (!lastShard || !hasCapacity(lastShard, entry)) {
-            lastShard = { key: getShardKey('badRows', nextIndex), entries: [] };
+        if (!lastShard || lastShard.length + entry.length > MAX_SHARD_LENGTH) {
+            lastShard = { key: getShardKey('badRows', nextIndex), entries: [], length: 0 };
             nextIndex += 1;
         }
         lastShard.entries.push(entry);
+        lastShard.length += entry.length + 1;
         changedShards.add(lastShard);
     }
 

@@ -8,7 +8,14 @@ import type { KeyValueStorage } from './storage';
 export interface DatePickerProps {
     value: CalendarDate;
     maximumDate: CalendarDate;
+    isDisabled: boolean;
     onChange: (date: CalendarDate) => void;
+}
+
+export interface PickedFile {
+    /** In bytes. */
+    size: number;
+    bytes: () => Promise<Uint8Array>;
 }
 
 export interface Device {
@@ -16,6 +23,10 @@ export interface Device {
     /** Returns a version 4 UUID. */
     createId: () => string;
     playHaptic: () => Promise<void>;
+    /** Resolves to false if the user cancels. Rejects unless the new file holds exactly `text`. */
+    saveFile: (fileName: string, text: string) => Promise<boolean>;
+    /** Offers files of every type. Resolves to null if the user cancels. */
+    pickFile: () => Promise<PickedFile | null>;
     /** Draws the date field, and opens a picker when it is pressed. */
     DatePicker: ComponentType<DatePickerProps>;
 }

@@ -5,27 +5,50 @@
 
 import type { Report } from '../models';
 import { appendBadRows } from './badRowLog';
+import { addDamage, readDamage, writeDamage, type Damage } from './damageRecord';
 import { assertSupportedSchema, writeMeta } from './meta';
-import { createEmptyShard, parseShards, type Shard } from './shardParser';
+import { applyBatch, splitBatchByShard, type ReportBatch } from './shardBatch';
+import { parseShards, type ParsedJournal } from './shardParser';
 import { readShardTexts } from './shardReader';
-import type { KeyValueStorage } from './storage';
-
-// Keeps a shard below the 2 MB that Android can read back, with every name and note at its limit.
-export const MAX_REPORTS_PER_SHARD = 1000;
+import { StorageError, type KeyValueStorage } from './storage';
 
 export class JournalRepository {
-    private shards: Shard[] = [];
+    private loadedJournal: ParsedJournal | null = null;
+    private damage: Damage | null = null;
+    private latestTimestamp = 0;
 
     constructor(private readonly storage: KeyValueStorage) {}
 
+    /** Every write starts here, so a journal that was not read can never be overwritten. */
+    private get journal(): ParsedJournal {
+        if (!this.loadedJournal) throw new StorageError('loadJournal has not succeeded');
+        return this.loadedJournal;
+    }
+
     /** Returns every stored report, soft-deleted ones included. Writes nothing. */
-    async loadJournal(): Promise<{ reports: Report[]; badRowCount: number }> {
-        await assertSupportedSchema(this.storage);
-        this.shards = parseShards(await readShardTexts(this.storage));
-        return {
-            reports: this.shards.flatMap((shard) => shard.reports),
-            badRowCount: this.shards.flatMap((shard) => shard.badRows).length,
-        };
+    async loadJournal(): Promise<{ reports: Report[]; damage: Damage | null }> {
+        const [, earlierDamage] = await Promise.all([
+            assertSupportedSchema(this.storage),
+            readDamage(this.storage),
+        ]);
+        this.loadedJournal = parseShards(await readShardTexts(this.storage));
+        this.damage = addDamage(
+            earlierDamage,
+            this.journal.shards.flatMap((shard) => shard.badRows),
+        );
+        const reports = this.getReports();
+        this.trackTimestamps(reports);
+        return { reports, damage: this.damage };
+    }
+
+    /** Soft-deleted reports are included. */
+    getReports(): Report[] {
+        return this.journal.shards.flatMap((shard) => shard.reports);
+    }
+
+    /** Later than every timestamp in the journal, even if the system clock was set back. */
+    createTimestamp(): number {
+        return Math.max(Date.now(), this.latestTimestamp + 1);
     }
 
     /** The writes that follow a successful load. */
@@ -34,62 +57,52 @@ export class JournalRepository {
         await writeMeta(this.storage);
     }
 
-    async insertReport(report: Report): Promise<void> {
-        let shard = this.shards.find(({ reports }) => reports.length < MAX_REPORTS_PER_SHARD);
-        if (!shard) {
-            shard = createEmptyShard(this.shards.length);
-            this.shards.push(shard);
-        }
-        await this.commitShard(shard, [...shard.reports, report]);
+    async dismissDamage(): Promise<void> {
+        if (!this.damage) return;
+        this.damage = null;
+        await writeDamage(this.storage, null);
     }
 
-    /** `previous` must be the stored object itself. The report stays in its shard. */
-    async replaceReport(previous: Report, next: Report): Promise<void> {
-        const shard = this.findShard(previous);
-        if (!shard) throw new Error(`previous is not the stored version of report ${previous.id}`);
-        await this.commitShard(
-            shard,
-            shard.reports.map((report) => (report === previous ? next : report)),
+    /** Writes each affected shard once, in order, and stops at the first failure. */
+    async writeBatch(
+        batch: ReportBatch,
+        onReportsWritten?: (reports: Report[]) => void,
+    ): Promise<void> {
+        // Every shard is repaired first: a duplicate left elsewhere would remain after a deletion.
+        await this.repairShards();
+        const { shardsByReportId } = this.journal;
+        for (const [shard, shardBatch] of splitBatchByShard(this.journal, batch)) {
+            const reports = applyBatch(shard.reports, shardBatch);
+            await this.storage.setItem(shard.key, JSON.stringify(reports));
+            shard.reports = reports;
+            shardBatch.additions.forEach((report) => shardsByReportId.set(report.id, shard));
+            shardBatch.removedIds.forEach((id) => shardsByReportId.delete(id));
+
+            const writtenReports = [...shardBatch.replacements.values(), ...shardBatch.additions];
+            this.trackTimestamps(writtenReports);
+            onReportsWritten?.(writtenReports);
+        }
+    }
+
+    private trackTimestamps(reports: readonly Report[]): void {
+        this.latestTimestamp = reports.reduce(
+            (latest, report) => Math.max(latest, report.createdAt, report.updatedAt),
+            this.latestTimestamp,
         );
     }
 
-    /** Compares by identity, so a report that was replaced in the meantime is kept. */
-    async removeReports(reports: readonly Report[]): Promise<void> {
-        const affectedShards = new Set(reports.flatMap((report) => this.findShard(report) ?? []));
-        for (const shard of affectedShards) {
-            await this.commitShard(
-                shard,
-                shard.reports.filter((report) => !reports.includes(report)),
-            );
-        }
-    }
-
-    /** False once `report` has been replaced or removed. */
-    isStoredVersion(report: Report): boolean {
-        return this.findShard(report) !== undefined;
-    }
-
-    private findShard(report: Report): Shard | undefined {
-        return this.shards.find((shard) => shard.reports.includes(report));
-    }
-
-    private async commitShard(shard: Shard, reports: Report[]): Promise<void> {
-        // Every shard is repaired first: a duplicate left elsewhere would remain after a deletion.
-        await this.repairShards();
-        await this.writeShard(shard, reports);
-    }
-
-    /** Moves bad rows to the log. A shard is overwritten only after the log holds its bad rows. */
+    /** Moves bad rows to the log. Shards are overwritten only once the loss is on record. */
     private async repairShards(): Promise<void> {
-        for (const shard of this.shards.filter(({ badRows }) => badRows.length > 0)) {
-            await appendBadRows(this.storage, shard.badRows);
-            await this.writeShard(shard, shard.reports);
+        const damagedShards = this.journal.shards.filter(({ badRows }) => badRows.length > 0);
+        if (damagedShards.length === 0) return;
+        await writeDamage(this.storage, this.damage);
+        await appendBadRows(
+            this.storage,
+            damagedShards.flatMap((shard) => shard.badRows),
+        );
+        for (const shard of damagedShards) {
+            await this.storage.setItem(shard.key, JSON.stringify(shard.reports));
             shard.badRows = [];
         }
-    }
-
-    private async writeShard(shard: Shard, reports: Report[]): Promise<void> {
-        await this.storage.setItem(shard.key, JSON.stringify(reports));
-        shard.reports = reports;
     }
 }

@@ -2,63 +2,75 @@
 
 import { findReport } from '../models';
 import type { ActionContext } from './actionContext';
-import { applyDeletion, applyRestoration } from './journalState';
-import { purgeReports } from './purge';
+import { purgeDeletedReports } from './purge';
+import { applyDeletion, applyUndo } from './transitions';
 
 const UNDO_TIMEOUT_MS = 5000;
 
 export interface DeleteActions {
-    /** Resolves to false if the write failed. */
-    deleteReport: (reportId: string) => Promise<boolean>;
-    /** Resolves to false if a write failed. Reports that were not restored stay undoable. */
+    /** The report stays listed for at least `delayMs`. Resolves to false if the write failed. */
+    deleteReport: (reportId: string, delayMs?: number) => Promise<boolean>;
+    /** Includes deletions whose write is pending. Resolves to false if a write failed. */
     undoDeletions: () => Promise<boolean>;
+    /** Does nothing while an undo is pending or has failed. */
     closeUndoWindow: () => Promise<void>;
 }
 
 export function createDeleteActions(context: ActionContext): DeleteActions {
-    const { store, repository, enqueueUserWrite } = context;
+    const { store, enqueueUserWrite, commitReports } = context;
+    const idsWithUndoRequest = new Set<string>();
     let undoTimer: ReturnType<typeof setTimeout> | undefined;
+    let pendingWriteCount = 0;
 
-    /** Suspends the undo timeout during `task`, then restarts it in full. */
+    function getUndoableIds(): string[] {
+        const { undoableReports, deletingIds } = store.getState();
+        return [...undoableReports.map((report) => report.id), ...deletingIds];
+    }
+
+    /** Suspends the undo timeout until no such write is pending, then restarts it in full. */
     async function writeWithinUndoWindow(task: () => Promise<void>): Promise<boolean> {
         clearTimeout(undoTimer);
+        pendingWriteCount += 1;
         const isWritten = await enqueueUserWrite(task);
-        clearTimeout(undoTimer);
-        if (store.getState().undoableReports.length > 0) {
+        pendingWriteCount -= 1;
+        if (pendingWriteCount === 0 && store.getState().undoableReports.length > 0) {
             undoTimer = setTimeout(closeUndoWindow, UNDO_TIMEOUT_MS);
         }
         return isWritten;
     }
 
-    function deleteReport(reportId: string): Promise<boolean> {
-        return writeWithinUndoWindow(async () => {
-            const previous = findReport(store.getState().reports, reportId);
-            if (!previous) return;
-            const deleted = { ...previous, deletedAt: Date.now() };
-            await repository.replaceReport(previous, deleted);
-            store.setState((state) => applyDeletion(state, previous, deleted));
+    async function deleteReport(reportId: string, delayMs = 0): Promise<boolean> {
+        const delay = delayMs > 0 && new Promise((resolve) => setTimeout(resolve, delayMs));
+        idsWithUndoRequest.delete(reportId);
+        store.setState(({ deletingIds }) => ({ deletingIds: [...deletingIds, reportId] }));
+        const isDeleted = await writeWithinUndoWindow(async () => {
+            await delay;
+            const report = findReport(store.getState().reports, reportId);
+            if (report) await commitReports([{ ...report, deletedAt: Date.now() }], applyDeletion);
         });
+        store.setState(({ deletingIds }) => ({
+            deletingIds: deletingIds.filter((id) => id !== reportId),
+        }));
+        return isDeleted;
     }
 
     function undoDeletions(): Promise<boolean> {
-        // Read before enqueueing, because the window can close while the task waits.
-        const { undoableReports } = store.getState();
-        return writeWithinUndoWindow(async () => {
-            for (const deleted of undoableReports) {
-                // After a double tap, the first call has already restored it.
-                if (!repository.isStoredVersion(deleted)) continue;
-                const restored = { ...deleted, deletedAt: null };
-                await repository.replaceReport(deleted, restored);
-                store.setState((state) => applyRestoration(state, deleted, restored));
-            }
+        getUndoableIds().forEach((id) => idsWithUndoRequest.add(id));
+        return writeWithinUndoWindow(() => {
+            // By now the queue has written every earlier deletion, and no later one.
+            const { undoableReports } = store.getState();
+            return commitReports(
+                undoableReports.map((report) => ({ ...report, deletedAt: null })),
+                applyUndo,
+            );
         });
     }
 
-    function closeUndoWindow(): Promise<void> {
+    async function closeUndoWindow(): Promise<void> {
         clearTimeout(undoTimer);
-        const { undoableReports } = store.getState();
-        store.setState({ undoableReports: [], undoableTrailFilter: null });
-        return purgeReports(context, undoableReports);
+        if (getUndoableIds().some((id) => idsWithUndoRequest.has(id))) return;
+        store.setState({ undoableReports: [], undoableTrailKey: null });
+        await purgeDeletedReports(context);
     }
 
     return { deleteReport, undoDeletions, closeUndoWindow };

@@ -1,95 +1,69 @@
-/** The journal store's state, and its pure transitions. */
+/** The journal store's state. */
 
 import {
-    applyReportChange,
-    filterReportsByTrail,
-    searchReports,
+    EMPTY_FILTER,
+    type BackupRecord,
     type Report,
+    type ReportDraft,
+    type ReportFilter,
     type ReportList,
 } from '../models';
+import type { Damage } from '../services';
 
-export type Toast = 'saved' | 'writeFailed';
+export type Toast = 'saved' | 'renamed' | 'merged' | 'backupSaved' | 'restored' | 'writeFailed';
 
 export interface JournalState {
     status: 'loading' | 'ready' | 'readFailed' | 'unsupportedSchema';
     /** Every stored report that is not soft-deleted. */
     reports: ReportList;
+    /** Counts the reports added since launch. */
+    additionCount: number;
+    /** Null once the user dismisses the notice. */
+    damage: Damage | null;
+    lastBackup: BackupRecord | null;
+
+    /** Reports whose deletion has not been written yet. */
+    deletingIds: readonly string[];
     /** Soft-deleted reports that Undo would restore. */
     undoableReports: readonly Report[];
-    searchText: string;
-    /** The trailKey that Reports is filtered to. */
-    trailFilter: string | null;
     /** The trail filter that a deletion cleared, for Undo to restore. */
-    undoableTrailFilter: string | null;
-    /** Incremented to make Reports scroll to the top. */
+    undoableTrailKey: string | null;
+
+    filter: ReportFilter;
+    /** Incremented to make Reports start from the top. */
     viewResetCount: number;
+    trailSearchText: string;
+
+    /** The values of Add Report. Null until the user changes them. */
+    draft: ReportDraft | null;
+    /** The id that saving the draft will give its report. */
+    draftReportId: string;
+    /** The name that Add Report opened with. */
+    prefilledTrailName: string;
+    /** True while the draft is being saved or discarded. */
+    isDraftLocked: boolean;
+
     toast: Toast | null;
-    /** Bad rows found by this launch. Zero once the user dismisses the notice. */
-    badRowCount: number;
+    /** What made the latest failed write fail. */
+    failureCause: 'storage' | 'app';
 }
 
 export const INITIAL_STATE: JournalState = {
     status: 'loading',
     reports: [],
+    additionCount: 0,
+    damage: null,
+    lastBackup: null,
+    deletingIds: [],
     undoableReports: [],
-    searchText: '',
-    trailFilter: null,
-    undoableTrailFilter: null,
+    undoableTrailKey: null,
+    filter: EMPTY_FILTER,
     viewResetCount: 0,
+    trailSearchText: '',
+    draft: null,
+    draftReportId: '',
+    prefilledTrailName: '',
+    isDraftLocked: false,
     toast: null,
-    badRowCount: 0,
+    failureCause: 'storage',
 };
-
-/** Also clears a search or trail filter that would hide `report`. */
-export function applyAddition(state: JournalState, report: Report): JournalState {
-    const matchesSearch = searchReports([report], state.searchText).length > 0;
-    const matchesFilter = filterReportsByTrail([report], state.trailFilter).length > 0;
-    return {
-        ...state,
-        reports: applyReportChange(state.reports, undefined, report),
-        searchText: matchesSearch ? state.searchText : '',
-        trailFilter: matchesFilter ? state.trailFilter : null,
-        viewResetCount: state.viewResetCount + 1,
-    };
-}
-
-/** Also clears the trail filter if its trail has no report left. */
-export function applyUpdate(state: JournalState, previous: Report, next: Report): JournalState {
-    const reports = applyReportChange(state.reports, previous, next);
-    const isFilterEmptied =
-        previous.trailKey === state.trailFilter &&
-        !reports.some((report) => report.trailKey === state.trailFilter);
-    return { ...state, reports, trailFilter: isFilterEmptied ? null : state.trailFilter };
-}
-
-export function applyDeletion(
-    state: JournalState,
-    previous: Report,
-    deleted: Report,
-): JournalState {
-    const nextState = applyUpdate(state, previous, deleted);
-    const isFilterCleared = nextState.trailFilter !== state.trailFilter;
-    return {
-        ...nextState,
-        undoableReports: [...state.undoableReports, deleted],
-        undoableTrailFilter: isFilterCleared ? state.trailFilter : state.undoableTrailFilter,
-    };
-}
-
-export function applyRestoration(
-    state: JournalState,
-    deleted: Report,
-    restored: Report,
-): JournalState {
-    const nextState = {
-        ...applyUpdate(state, deleted, restored),
-        undoableReports: state.undoableReports.filter((report) => report !== deleted),
-    };
-    if (restored.trailKey !== state.undoableTrailFilter) return nextState;
-    // A filter chosen after the deletion takes precedence.
-    return {
-        ...nextState,
-        trailFilter: state.trailFilter ?? restored.trailKey,
-        undoableTrailFilter: null,
-    };
-}

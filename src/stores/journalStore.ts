@@ -4,18 +4,20 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Device } from '../services';
 import { createActionContext } from './actionContext';
+import { createBackupActions, type BackupActions } from './backupActions';
 import { createDeleteActions, type DeleteActions } from './deleteActions';
+import { createDraftActions, type DraftActions } from './draftActions';
 import type { JournalState } from './journalState';
 import { createLoadActions, type LoadActions } from './loadActions';
 import { createSaveActions, type SaveActions } from './saveActions';
+import { createViewActions, type ViewActions } from './viewActions';
 
-export interface JournalActions extends LoadActions, SaveActions, DeleteActions {
-    setSearchText: (searchText: string) => void;
-    clearTrailFilter: () => void;
-    /** Makes Reports list one trail, or all if `trailKey` is null, from the top and unsearched. */
-    resetReportsView: (trailKey: string | null) => void;
-    dismissBadRowNotice: () => void;
-}
+export type JournalActions = LoadActions &
+    SaveActions &
+    DraftActions &
+    DeleteActions &
+    ViewActions &
+    BackupActions;
 
 export interface JournalStore extends StoreApi<JournalState> {
     actions: JournalActions;
@@ -23,20 +25,14 @@ export interface JournalStore extends StoreApi<JournalState> {
 
 export function createJournalStore(device: Omit<Device, 'DatePicker'>): JournalStore {
     const context = createActionContext(device.storage);
-    const { store } = context;
+    const saveActions = createSaveActions(context, device);
     const actions: JournalActions = {
-        ...createLoadActions(context),
-        ...createSaveActions(context, device),
+        ...createLoadActions(context, device),
+        ...saveActions,
+        ...createDraftActions(context, device, saveActions.addReport),
         ...createDeleteActions(context),
-        setSearchText: (searchText) => store.setState({ searchText }),
-        clearTrailFilter: () => store.setState({ trailFilter: null }),
-        resetReportsView: (trailKey) =>
-            store.setState((state) => ({
-                trailFilter: trailKey,
-                searchText: '',
-                viewResetCount: state.viewResetCount + 1,
-            })),
-        dismissBadRowNotice: () => store.setState({ badRowCount: 0 }),
+        ...createViewActions(context),
+        ...createBackupActions(context, device),
     };
-    return { ...store, actions };
+    return { ...context.store, actions };
 }

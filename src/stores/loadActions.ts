@@ -1,30 +1,41 @@
 /** Opening the journal, at launch and when the user retries after a failed read. */
 
-import { compareReports } from '../models';
-import { UnsupportedSchemaError } from '../services';
+import { findReport, insertReports } from '../models';
+import { readBackupRecord, UnsupportedSchemaError, type Device } from '../services';
 import type { ActionContext } from './actionContext';
-import { purgeReports } from './purge';
+import { purgeDeletedReports } from './purge';
 
 export interface LoadActions {
     openJournal: () => Promise<void>;
+    dismissDamageNotice: () => Promise<void>;
 }
 
-export function createLoadActions(context: ActionContext): LoadActions {
-    const { store, repository, enqueueTask } = context;
+export function createLoadActions(
+    context: ActionContext,
+    { createId }: Pick<Device, 'createId'>,
+): LoadActions {
+    const { store, storage, repository, draftRepository, enqueueTask } = context;
 
     async function loadJournal(): Promise<void> {
         // Never read twice: iOS serves a rejected write from its cache.
         if (store.getState().status === 'ready') return;
-        const { reports, badRowCount } = await repository.loadJournal();
+        const { reports, damage } = await repository.loadJournal();
+        // Only now, or a draft that was read but never shown would be erased in the background.
+        const [storedDraft, lastBackup] = await Promise.all([
+            draftRepository.readDraft(),
+            readBackupRecord(storage),
+        ]);
+        const draft =
+            storedDraft && !findReport(reports, storedDraft.reportId) ? storedDraft : null;
         store.setState({
             status: 'ready',
-            reports: reports.filter((report) => report.deletedAt === null).sort(compareReports),
-            badRowCount,
+            reports: insertReports([], reports),
+            damage,
+            lastBackup,
+            draft: draft?.values ?? null,
+            draftReportId: draft?.reportId ?? createId(),
         });
-        void purgeReports(
-            context,
-            reports.filter((report) => report.deletedAt !== null),
-        );
+        void draftRepository.writeDraft(draft).then(() => purgeDeletedReports(context));
         // A full disk must not fail the load. The next write repeats the repair.
         await repository.runStartupMaintenance().catch(() => undefined);
     }
@@ -38,5 +49,11 @@ export function createLoadActions(context: ActionContext): LoadActions {
         }
     }
 
-    return { openJournal };
+    async function dismissDamageNotice(): Promise<void> {
+        store.setState({ damage: null });
+        // If this write fails, the notice returns at the next launch.
+        await enqueueTask(() => repository.dismissDamage()).catch(() => undefined);
+    }
+
+    return { openJournal, dismissDamageNotice };
 }

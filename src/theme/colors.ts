@@ -17,9 +17,11 @@ export const palette = {
     accentText: '#c084fc',
     accentTextBright: '#e0c4ff',
     accentSurface: '#241434',
+    matchSurface: '#4c2a72',
 
     dangerText: '#f87171',
     dangerSurface: '#dc2626',
+    dangerBorder: '#7f1d1d',
     successText: '#86efac',
 } as const;
 

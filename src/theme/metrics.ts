@@ -11,5 +11,7 @@ export const sizes = {
     tabBarHeight: 60,
     stripeThickness: 5,
     cardPadding: 14,
+    chipPadding: 12,
+    maxChipWidth: 280,
     maxContentWidth: 520,
 } as const;

@@ -11,15 +11,15 @@ export const sceneColors = {
         ground: '#150d26',
         badge: '#1f1240',
     },
-    overcast: {
-        sky: ['#151518', '#1f1d27', '#2c2839'],
-        horizonGlow: '#564a70',
-        star: 'transparent',
-        farRidge: '#22202c',
-        farRidgeHighlight: '#322e40',
-        nearRidge: '#1c1a23',
-        ground: '#151419',
-        badge: '#403e48',
+    dawn: {
+        sky: ['#10163a', '#26306c', '#4c4690'],
+        horizonGlow: '#ffb884',
+        star: '#8f9bd6',
+        farRidge: '#34357a',
+        farRidgeHighlight: '#6a62ab',
+        nearRidge: '#1f2150',
+        ground: '#11122b',
+        badge: '#181d4a',
     },
 } as const;
 
@@ -35,4 +35,5 @@ export const stoneColors = {
 export const sceneLighting = {
     highlight: '#ffffff',
     shadow: '#08040f',
+    sun: '#ffe6c4',
 } as const;

@@ -16,6 +16,7 @@ export const textStyles = {
     body: { fontFamily: MEDIUM, fontSize: 16, lineHeight: 23 },
     label: { fontFamily: BOLD, fontSize: 14, lineHeight: 20, letterSpacing: 0.15 },
     detail: { fontFamily: MEDIUM, fontSize: 14, lineHeight: 20, letterSpacing: 0.15 },
+    chip: { fontFamily: MEDIUM, fontSize: 14, lineHeight: 18, letterSpacing: 0.15 },
     captionBold: { fontFamily: BOLD, fontSize: 13, lineHeight: 18 },
     caption: { fontFamily: MEDIUM, fontSize: 13, lineHeight: 18, letterSpacing: 0.15 },
     footnote: { fontFamily: MEDIUM, fontSize: 12, lineHeight: 16, letterSpacing: 0.15 },

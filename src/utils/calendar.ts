@@ -17,18 +17,33 @@ export function isCalendarDate(text: string): boolean {
     );
 }
 
+/** True for epoch milliseconds that fall on a calendar date. */
+export function isTimestamp(value: unknown): value is number {
+    return typeof value === 'number' && value >= 0 && value < Date.UTC(9999, 0);
+}
+
 /**
- * Returns the date at `timestamp` in the system's current time zone. Hermes' `Date` keeps the
- * zone from launch, whereas a new formatter reads the system's, so do not cache the formatter.
+ * Hermes' `Date` keeps the time zone from launch, whereas a new formatter reads the system's.
+ * Share one within an operation, and never cache it.
  */
-export function getLocalDate(timestamp: number): CalendarDate {
-    const formatter = new Intl.DateTimeFormat('en-US', {
-        year: 'numeric',
-        month: '2-digit',
-        day: '2-digit',
-    });
+export function createDateFormatter(): Intl.DateTimeFormat {
+    return new Intl.DateTimeFormat('en-US', { year: 'numeric', month: '2-digit', day: '2-digit' });
+}
+
+/** Returns the date at `timestamp` in the system's current time zone. */
+export function getLocalDate(timestamp: number, formatter = createDateFormatter()): CalendarDate {
     const [month, day, year] = formatter.format(timestamp).split('/');
     return `${year}-${month}-${day}`;
+}
+
+/** Returns HH:MM:SS at `timestamp` in the system's current time zone. */
+export function getLocalTime(timestamp: number): string {
+    return new Intl.DateTimeFormat('en-GB', {
+        hour: '2-digit',
+        minute: '2-digit',
+        second: '2-digit',
+        hourCycle: 'h23',
+    }).format(timestamp);
 }
 
 export function getToday(): CalendarDate {
@@ -54,19 +69,19 @@ export function getDelayToNextMinute(): number {
 }
 
 /** Binary search through `getLocalDate`, because `Date`'s own UTC offset can be stale. */
-function findStartOfLocalDay(date: CalendarDate): number {
+function findStartOfLocalDay(date: CalendarDate, formatter: Intl.DateTimeFormat): number {
     const rangeStart = Date.parse(date) - DAY_MS;
     const minuteIndex = findLowerBound(
         (2 * DAY_MS) / MINUTE_MS,
-        (index) => getLocalDate(rangeStart + index * MINUTE_MS) < date,
+        (index) => getLocalDate(rangeStart + index * MINUTE_MS, formatter) < date,
     );
     return rangeStart + minuteIndex * MINUTE_MS;
 }
 
-export function getLocalMidday(date: CalendarDate): Date {
-    return new Date(findStartOfLocalDay(date) + 12 * HOUR_MS);
+export function getLocalMidday(date: CalendarDate, formatter: Intl.DateTimeFormat): Date {
+    return new Date(findStartOfLocalDay(date, formatter) + 12 * HOUR_MS);
 }
 
-export function getEndOfLocalDay(date: CalendarDate): Date {
-    return new Date(findStartOfLocalDay(addCalendarDays(date, 1)) - 1);
+export function getEndOfLocalDay(date: CalendarDate, formatter: Intl.DateTimeFormat): Date {
+    return new Date(findStartOfLocalDay(addCalendarDays(date, 1), formatter) - 1);
 }

@@ -29,9 +29,10 @@ export function formatRelativeDate(
     return today.startsWith(year) ? formatDate(date, style) : `${formatDate(date, style)}, ${year}`;
 }
 
-export function formatMonthName(monthIndex: number): string {
-    return format(new Date(2000, monthIndex), 'MMMM');
-}
+/** January through December. */
+export const MONTH_NAMES = Array.from({ length: 12 }, (_, monthIndex) =>
+    format(new Date(2000, monthIndex), 'MMMM'),
+);
 
 const numberFormatter = new Intl.NumberFormat('en-US');
 

@@ -1,7 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform, TurboModuleRegistry } from 'react-native';
 
-import { phoneDevice } from '../../src/device';
 import { flushPromises } from '../support/journal';
 import { pressButton } from '../support/renderApp';
 import { setSystemTimeZone } from '../support/timeZone';
@@ -12,6 +11,9 @@ const { getEnforcing } = TurboModuleRegistry;
 jest.spyOn(TurboModuleRegistry, 'getEnforcing').mockImplementation((name) =>
     name.endsWith('Picker') ? androidDialog : getEnforcing(name),
 );
+
+// The library looks its native module up when it is imported.
+const { DatePicker } = require('../../src/device').phoneDevice;
 
 let resolveAndroidDialog;
 androidDialog.open.mockImplementation(
@@ -39,7 +41,6 @@ const onChange = jest.fn();
 
 beforeEach(async () => {
     setSystemTimeZone('Pacific/Auckland');
-    const { DatePicker } = phoneDevice;
     render(<DatePicker value="2026-01-10" maximumDate="2026-01-20" onChange={onChange} />);
     await act(flushPromises);
     await pressButton('Date');
@@ -59,9 +60,33 @@ test("reports the selection as a date in the system's time zone", async () => {
     expect(onChange.mock.calls).toEqual([['2026-01-15']]);
 });
 
-test('closes without a change when dismissed', async () => {
+test('a dismissal changes nothing, and the picker opens again', async () => {
     await nativePicker.dismissPicker();
+    await pressButton('Date');
+    nativePicker.selectDate(Date.parse('2026-01-15T12:00+13:00'));
     await flushPromises();
-    expect(onChange).not.toHaveBeenCalled();
-    expect(screen.queryByTestId('ios-calendar')).toBeNull();
+    expect(onChange.mock.calls).toEqual([['2026-01-15']]);
 });
+
+test('opening builds one date formatter', async () => {
+    await nativePicker.dismissPicker();
+    const createFormatter = jest.spyOn(Intl, 'DateTimeFormat');
+    await pressButton('Date');
+    expect(createFormatter).toHaveBeenCalledTimes(1);
+});
+
+// Android's dialog belongs to the system, which closes it.
+if (Platform.OS === 'ios') {
+    test('Done closes the sheet', async () => {
+        await pressButton('Done');
+        expect(screen.queryByTestId('ios-calendar')).toBeNull();
+    });
+
+    test("VoiceOver's escape closes the sheet, from a view that Fabric does not flatten", () => {
+        const sheet = screen.UNSAFE_root.find(
+            ({ props }) => props.onAccessibilityEscape && props.collapsable === false,
+        );
+        fireEvent(sheet, 'accessibilityEscape');
+        expect(screen.queryByTestId('ios-calendar')).toBeNull();
+    });
+}

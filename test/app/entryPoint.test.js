@@ -64,3 +64,9 @@ test('a save plays the one haptic that needs no permission', async () => {
         }),
     );
 });
+
+test('only iOS writes through the storage guards, which pad each value', async () => {
+    render(<Root />);
+    await act(flushPromises);
+    expect((await AsyncStorage.getItem('meta')).length > 1024).toBe(Platform.OS === 'ios');
+});

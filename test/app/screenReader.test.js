@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import { flushPromises } from '../support/journal';
 import { createMemoryStorage } from '../support/memoryStorage';
@@ -28,7 +28,7 @@ test('a card has a Delete action', async () => {
     });
     await act(flushPromises);
     expect(screen.getByText('Your logbook is empty')).toBeOnTheScreen();
-    expect(getAnnouncements()).toEqual(['Report deleted']);
+    expect(getAnnouncements()).toEqual(['Report deleted: Pine Ridge · Today']);
 });
 
 test('a save is announced', async () => {
@@ -49,4 +49,25 @@ test('a disabled Save says what is missing', async () => {
     await renderApp(createMemoryStorage());
     await pressElement(screen.getByTestId('quick-add'));
     expect(screen.getByHintText('Enter a trail name')).toHaveAccessibleName('Save');
+});
+
+test('groups and escape handlers are on views that Fabric does not flatten', async () => {
+    await renderApp();
+    await fillNewReport({ note: 'Bridge out' });
+    await pressButton('Start over');
+    const views = screen.root.findAll(
+        ({ type, props }) =>
+            type === 'View' &&
+            (['radiogroup', 'tablist'].includes(props.role) || props.onAccessibilityEscape),
+    );
+    expect(views.map((view) => view.props.collapsable)).toEqual([false, false, false]);
+});
+
+test('text with a capped size has no line height, which Android would not cap', async () => {
+    await renderApp();
+    const { maxFontSizeMultiplier, style } = screen.getByText('Dashboard').props;
+    expect([maxFontSizeMultiplier, StyleSheet.flatten(style).lineHeight]).toEqual([
+        1.15,
+        undefined,
+    ]);
 });

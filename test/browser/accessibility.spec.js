@@ -16,6 +16,9 @@ function findSmallTargets(page) {
         );
 }
 
+// Targets are smallest on the smallest phone.
+test.use({ viewport: { width: 320, height: 568 } });
+
 for (const [stateName, showState] of Object.entries(SCREEN_STATES)) {
     test(`${stateName} meets WCAG A and AA, with 44-point targets`, async ({ app, page }) => {
         await showState(app);

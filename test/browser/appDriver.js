@@ -86,24 +86,25 @@ export class AppDriver {
         return this.page.clock.pauseAt(new Date(`${TODAY}T13:00-06:00`));
     }
 
-    setVisibility(visibilityState) {
-        return this.page.evaluate((value) => {
-            Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-            document.dispatchEvent(new Event('visibilitychange'));
-        }, visibilityState);
+    /** Without this wait, a tap on the spot of the last one is ignored. */
+    waitOutDoubleTap() {
+        return this.page.waitForTimeout(300);
     }
 
-    /** Returns a function that makes writes succeed again. */
-    async failWrites() {
-        const originalSetItem = await this.page.evaluateHandle(() => {
-            const { setItem } = Storage.prototype;
+    failWrites() {
+        return this.page.evaluate(() => {
             Storage.prototype.setItem = () => {
                 throw new Error('injected write failure');
             };
-            return setItem;
         });
-        return () =>
-            originalSetItem.evaluate((setItem) => void (Storage.prototype.setItem = setItem));
+    }
+
+    async pickFile(contents) {
+        const fileChooser = this.page.waitForEvent('filechooser');
+        await this.getButton('Restore from a file').click();
+        const file = { name: 'journal', mimeType: 'text/plain', buffer: Buffer.from(contents) };
+        await (await fileChooser).setFiles(file);
+        await this.getElement('dialog-confirm').waitFor();
     }
 
     readStoredReports() {

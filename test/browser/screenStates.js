@@ -1,12 +1,12 @@
 /** Every screen, dialog and empty state, with the steps that reach it. */
 
-import { buildReport } from '../support/reports';
+import { buildBackupText, buildReport } from '../support/reports';
 
 const LONG_NAME = 'Tongariro Northern Circuit via Ōtūrere and Waihohonu Streams';
 const FULL_NOTE = 'Knee deep above the tarn, and the markers are buried. '.repeat(6).slice(0, 280);
 
 const reports = [
-    buildReport({ trailName: 'Lake 22', date: '2025-12-27', condition: 'icy' }),
+    buildReport({ trailName: 'Lake 22', date: '2025-12-27', condition: 'icy', note: 'Icy steps' }),
     buildReport({ trailName: 'Alder Creek', date: '2026-01-03', condition: 'snowy' }),
     buildReport({ date: '2026-05-02', condition: 'clear' }),
     buildReport({ note: 'Fallen branch' }),
@@ -27,7 +27,28 @@ async function showEditReport(app) {
     await app.getCards(LONG_NAME).click();
 }
 
-export async function showReadFailure(app) {
+async function showTrail(app) {
+    await app.openApp({ reports });
+    await app.openTrail('Pine Ridge');
+}
+
+function createSearchState(showList, searchText, expectedButton) {
+    return async (app) => {
+        await showList(app);
+        await app.getInput('Search reports').fill(searchText);
+        await app.getButton(expectedButton).waitFor();
+    };
+}
+
+function createBackupState(fileContents) {
+    return async (app) => {
+        await app.openApp({ reports });
+        await app.getElement('open-backup').click();
+        if (fileContents) await app.pickFile(fileContents);
+    };
+}
+
+async function showReadFailure(app) {
     await app.page.addInitScript(() => {
         const { getItem } = Storage.prototype;
         Storage.prototype.getItem = function failFirstRead(key) {
@@ -70,11 +91,27 @@ export const SCREEN_STATES = {
         await app.openApp({ reports: reports.slice(-1) });
         await app.openTrail(LONG_NAME);
     },
-    'Reports with no match': async (app) => {
-        await showReports(app);
-        await app.getInput('Search reports').fill('avalanche');
-        await app.getButton('Clear').waitFor();
+    'Reports with no match': createSearchState(showReports, 'avalanche', 'Clear'),
+    'a match and a filter offer': createSearchState(showReports, 'icy', 'Show 1 Icy report'),
+    'matches that a filter hides': createSearchState(showTrail, 'tarn', 'Search all reports'),
+    'one month of a trail': async (app) => {
+        await showTrail(app);
+        await app.getElement('month-5').click();
     },
+    'merge dialog': async (app) => {
+        await showTrail(app);
+        await app.getButton('Rename trail').click();
+        await app.getInput('New name').fill('Lake 22');
+    },
+    'draft question': async (app) => {
+        await createTabState('add', { reports })(app);
+        await app.getRadio('Icy').click();
+        await app.openTab('dashboard');
+        await app.getElement('quick-add').click();
+    },
+    Backup: createBackupState(),
+    'restore dialog': createBackupState(buildBackupText([buildReport()])),
+    'refused file': createBackupState('Shopping list'),
     'undo snackbar': async (app) => {
         await showReports(app);
         await app.dragCard(app.getCards(LONG_NAME));
@@ -105,7 +142,7 @@ export const SCREEN_STATES = {
         await app.failWrites();
         await app.addReport({ trailName: LONG_NAME, note: FULL_NOTE });
     },
-    'bad row notice': (app) => app.openApp({ reports: [...reports, 1, 2] }),
+    'damage notice': (app) => app.openApp({ reports: [...reports, 1, 2] }),
     'read failure': showReadFailure,
     'newer schema': (app) => app.openApp({ meta: { schemaVersion: 2 } }),
     'render failure': showRenderFailure,

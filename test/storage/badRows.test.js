@@ -23,7 +23,7 @@ test.each([
 ])('a row is moved to badRows: %s', async (reason, row) => {
     const storage = createMemoryStorage({ reports: [validReport, row] });
     const journal = await openJournal(storage);
-    expect(journal.getState()).toMatchObject({ reports: [validReport], badRowCount: 1 });
+    expect(journal.getState().reports).toEqual([validReport]);
     expect(storage.readJson('reports')).toEqual([validReport]);
     expect(storage.readJson('badRows')).toMatchObject([{ reason, text: JSON.stringify(row) }]);
 });
@@ -33,11 +33,6 @@ describe('with a bad row', () => {
 
     beforeEach(() => {
         storage = createMemoryStorage({ reports: [validReport, 42] });
-    });
-
-    test('the second launch reports nothing', async () => {
-        await openJournal(storage);
-        expect((await openJournal(storage)).getState().badRowCount).toBe(0);
     });
 
     test('it is logged once when its shard repeatedly fails to be rewritten', async () => {
@@ -106,7 +101,7 @@ describe('a corrupt array', () => {
             const storage = createMemoryStorage({ reports: text });
             await openJournal(storage);
             expect(getLoggedTexts(storage)).toEqual([text]);
-            expect(storage.writtenKeys).toEqual(['badRows', 'reports', 'meta']);
+            expect(storage.writtenKeys).toEqual(['damage', 'badRows', 'reports', 'meta']);
         });
     });
 });
@@ -123,4 +118,51 @@ test('a log of several megabytes stays readable on Android', async () => {
         .map((entry) => entry.text)
         .join('');
     expect(loggedText).toHaveLength(3 * text.length);
+});
+
+test('a write to a clean shard first repairs the others', async () => {
+    const storage = createMemoryStorage({ reports: [validReport], 'reports.1': [validReport] });
+    storage.shouldFailWrite = () => true;
+    const journal = await openJournal(storage);
+    storage.shouldFailWrite = () => false;
+    await journal.deleteReport(validReport.id);
+    await journal.closeUndoWindow();
+    expect((await openJournal(storage)).getState().reports).toEqual([]);
+});
+
+describe('the damage record', () => {
+    const buildInvalidReport = () => buildReport({ date: '2026-02-30' });
+    const readDamage = async (storage) => (await openJournal(storage)).getState().damage;
+    const fullText = JSON.stringify(buildReports(50));
+
+    test('counts invalid reports', async () => {
+        const storage = createMemoryStorage({
+            reports: [buildInvalidReport(), validReport, buildInvalidReport()],
+        });
+        expect((await readDamage(storage)).reportIds).toHaveLength(2);
+    });
+
+    test.each([
+        ['a shard cut to its first fifth', { reports: fullText.slice(0, fullText.length / 5) }],
+        ['a shard with no row left', { reports: '\0\0\0' }],
+        ['a shard missing between two others', { reports: [validReport], 'reports.2': [] }],
+        ['a row that may not be a report', { reports: [buildInvalidReport(), 42] }],
+        ['a repeated id', { reports: [validReport, validReport] }],
+    ])('has no count for %s', async (_description, values) => {
+        expect(await readDamage(createMemoryStorage(values))).toEqual({ reportIds: null });
+    });
+
+    test('counts a report once when its repair takes two launches', async () => {
+        const storage = createMemoryStorage({ reports: [buildInvalidReport()] });
+        storage.shouldFailWrite = (key) => key === 'reports';
+        await openJournal(storage);
+        expect((await readDamage(storage)).reportIds).toHaveLength(1);
+    });
+
+    test('adds new damage to damage that was not dismissed', async () => {
+        const storage = createMemoryStorage({ reports: [buildInvalidReport()] });
+        await openJournal(storage);
+        storage.values.set('reports', JSON.stringify([buildInvalidReport()]));
+        expect((await readDamage(storage)).reportIds).toHaveLength(2);
+    });
 });

@@ -1,6 +1,6 @@
-import { openJournal } from '../support/journal';
-import { createAndroidStorage } from '../support/memoryStorage';
-import { buildFields, buildReports } from '../support/reports';
+import { openJournal, restoreFile } from '../support/journal';
+import { createAndroidStorage, createMemoryStorage } from '../support/memoryStorage';
+import { buildFields, buildReport, buildReports } from '../support/reports';
 
 describe("within Android's limits", () => {
     const japaneseFields = buildFields({ trailName: '槍'.repeat(60), note: '雪'.repeat(280) });
@@ -18,14 +18,18 @@ describe("within Android's limits", () => {
         expect(journal.getState().reports).toHaveLength(1000);
     });
 
-    test('10,000 full Japanese reports are saved and reopened', async () => {
-        const storage = createAndroidStorage();
-        const journal = await openJournal(storage);
-        for (let index = 0; index < 10_000; index += 1) await journal.addReport(japaneseFields);
+    test('10,000 full reports in mixed scripts survive a backup, a restore and a restart', async () => {
+        const scripts = ['雪', '🥾', 'ж', 'é', 'ج', 'क'];
+        const reports = Array.from({ length: 10_000 }, (_, index) => {
+            const character = scripts[Math.floor(index / 1000) % scripts.length];
+            return buildReport({ trailName: character.repeat(60), note: character.repeat(280) });
+        });
+        const oldPhone = await openJournal(createMemoryStorage({ reports }));
+        await oldPhone.saveBackup();
+        const [, text] = oldPhone.device.saveFile.mock.lastCall;
 
-        const { reports } = (await openJournal(storage)).getState();
-        expect(reports.filter((report) => report.note === japaneseFields.note)).toHaveLength(
-            10_000,
-        );
+        const storage = createAndroidStorage();
+        await restoreFile(await openJournal(storage), text);
+        expect((await openJournal(storage)).getState().reports).toEqual(reports.reverse());
     });
 });

@@ -9,7 +9,7 @@ test('the frozen format 1 journal opens whole', async () => {
         ...JSON.parse(format1Journal.reports),
         ...JSON.parse(format1Journal['reports.2']),
     ];
-    expect(state).toMatchObject({ status: 'ready', badRowCount: 0 });
+    expect(state).toMatchObject({ status: 'ready', damage: null });
     expect(state.reports).toHaveLength(6);
     expect(state.reports).toEqual(
         expect.arrayContaining(storedRows.filter((row) => row.deletedAt === null)),

@@ -1,6 +1,6 @@
 import { openJournal } from '../support/journal';
 import { createMemoryStorage } from '../support/memoryStorage';
-import { buildReport } from '../support/reports';
+import { buildFields, buildReport, buildReports } from '../support/reports';
 
 const report = buildReport();
 
@@ -40,4 +40,31 @@ test('the journal opens when every write fails', async () => {
         status: 'ready',
         reports: [report],
     });
+});
+
+test.each([
+    ['adding', (journal) => journal.addReport(buildFields())],
+    ['renaming', (journal) => journal.renameTrail('pine ridge', 'Lake 22')],
+    ['restoring', (journal) => journal.restoreBackup({ exportedAt: 1, reports: [report] })],
+])('%s cannot overwrite a journal that failed to load', async (_name, runAction) => {
+    const storage = createMemoryStorage({ reports: buildReports(500) });
+    storage.shouldFailRead = (key) => key === 'reports';
+    expect(await runAction(await openJournal(storage))).toBe(false);
+    expect(storage.writtenKeys).toEqual([]);
+});
+
+test('the background does not erase the draft of a journal that failed to load', async () => {
+    const draft = { reportId: 'draft-id', values: buildFields({ note: '' }) };
+    const storage = createMemoryStorage({ draft });
+    storage.shouldFailRead = (key) => key === 'reports';
+    await (await openJournal(storage)).persistDraft();
+    expect(storage.readJson('draft')).toEqual(draft);
+});
+
+test('an open journal is not read again', async () => {
+    const storage = createMemoryStorage({ reports: [report] });
+    const journal = await openJournal(storage);
+    const getItem = jest.spyOn(storage, 'getItem');
+    await journal.openJournal();
+    expect(getItem).not.toHaveBeenCalled();
 });

@@ -1,6 +1,6 @@
 import { flushPromises, openJournal } from '../support/journal';
 import { createMemoryStorage } from '../support/memoryStorage';
-import { buildFields, buildReport, NOW, TODAY } from '../support/reports';
+import { buildFields, buildReport, buildReports, NOW, TODAY } from '../support/reports';
 
 const existingReport = buildReport({ trailName: 'Lake 22', date: '2026-05-10' });
 let storage;
@@ -57,18 +57,37 @@ describe('adding', () => {
         expect(await journal.addReport(buildFields())).toBe(true);
     });
 
-    test('clears a search and a filter that would hide the report', async () => {
-        journal.resetReportsView('lake 22');
-        journal.setSearchText('ice');
-        await journal.addReport(buildFields());
-        expect(journal.getState()).toMatchObject({ searchText: '', trailFilter: null });
+    test('a later report is the latest even when the clock was set back', async () => {
+        await journal.addReport(buildFields({ note: 'first' }));
+        jest.setSystemTime(NOW - 3_600_000);
+        const relaunchedJournal = await openJournal(storage);
+        await relaunchedJournal.addReport(buildFields({ note: 'second' }));
+        expect(relaunchedJournal.getState().reports[0].note).toBe('second');
+    });
+});
+
+describe.each([
+    ['an addition', (fields) => journal.addReport(fields)],
+    ['an edit', (fields) => journal.updateReport(existingReport.id, fields)],
+])('%s', (_name, saveReport) => {
+    test('clears just the parts of the filter that would hide it', async () => {
+        journal.updateFilter({ trailKey: 'lake 22', monthIndex: 4, condition: 'icy', text: 'ice' });
+        await saveReport(buildFields({ note: 'Black ice' }));
+        expect(journal.getState().filter).toEqual({
+            trailKey: null,
+            monthIndex: 4,
+            condition: null,
+            text: 'ice',
+        });
     });
 
-    test('keeps a search and a filter that match the report', async () => {
-        journal.resetReportsView('lake 22');
-        journal.setSearchText('ice');
-        await journal.addReport(buildFields({ trailName: 'Lake 22', note: 'Black ice' }));
-        expect(journal.getState()).toMatchObject({ searchText: 'ice', trailFilter: 'lake 22' });
+    test.each([
+        ['lake', ''],
+        ['ridge', 'ridge'],
+    ])('turns the Trails search %j into %j', async (searchText, expected) => {
+        journal.setTrailSearchText(searchText);
+        await saveReport(buildFields({ note: 'By the lake' }));
+        expect(journal.getState().trailSearchText).toBe(expected);
     });
 });
 
@@ -87,9 +106,9 @@ describe('editing', () => {
     });
 
     test("clears the filter when a trail's last report is renamed", async () => {
-        journal.resetReportsView('lake 22');
+        journal.resetReportsView({ trailKey: 'lake 22' });
         await journal.updateReport(existingReport.id, buildFields());
-        expect(journal.getState().trailFilter).toBeNull();
+        expect(journal.getState().filter.trailKey).toBeNull();
     });
 
     test('does not restore a deleted report', async () => {
@@ -124,4 +143,46 @@ describe.each([
         expect(reports).toEqual(journal.getState().reports);
         expect(reports).toHaveLength(expectedCount);
     });
+});
+
+describe('renaming a trail that spans shards', () => {
+    const readNames = () =>
+        ['reports', 'reports.2'].flatMap(storage.readJson).map((report) => report.trailName);
+
+    beforeEach(async () => {
+        storage = createMemoryStorage({
+            reports: buildReports(2),
+            'reports.1': [existingReport],
+            'reports.2': buildReports(2),
+        });
+        journal = await openJournal(storage);
+    });
+
+    test('writes each affected shard once', async () => {
+        await journal.renameTrail('pine ridge', 'Fir Ridge');
+        expect(storage.writtenKeys).toEqual(['meta', 'reports', 'reports.2']);
+    });
+
+    test('includes reports that await Undo', async () => {
+        await journal.deleteReport(journal.getState().reports[0].id);
+        await journal.renameTrail('pine ridge', 'Fir Ridge');
+        await journal.undoDeletions();
+        expect(readNames()).toEqual(Array(4).fill('Fir Ridge'));
+    });
+
+    test('increases updatedAt, so that an older backup cannot revert it', async () => {
+        await journal.renameTrail('pine ridge', 'Fir Ridge');
+        expect(storage.readJson('reports')).toMatchObject([{ updatedAt: NOW }, { updatedAt: NOW }]);
+    });
+
+    test.each(['Fir Ridge', 'PINE RIDGE'])(
+        'to %j is finished by a retry after it fails part-way',
+        async (trailName) => {
+            storage.shouldFailWrite = (key) => key === 'reports.2';
+            expect(await journal.renameTrail('pine ridge', trailName)).toBe(false);
+            storage.shouldFailWrite = () => false;
+            await journal.renameTrail('pine ridge', trailName);
+            expect(readNames()).toEqual(Array(4).fill(trailName));
+        },
+    );
 });

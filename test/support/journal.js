@@ -2,6 +2,7 @@
 
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
+import { createElement } from 'react';
 
 import { createJournalStore } from '../../src/stores';
 
@@ -14,8 +15,16 @@ export function createTestDevice(storage) {
         storage,
         createId: randomUUID,
         playHaptic: jest.fn(async () => {}),
-        DatePicker: () => null,
+        saveFile: jest.fn(async () => true),
+        pickFile: jest.fn(async () => null),
+        DatePicker: (props) => createElement('DatePicker', { ...props, testID: 'date-picker' }),
     };
+}
+
+/** `contents` is a string, which is encoded as UTF-8, or a buffer. */
+function createPickedFile(contents) {
+    const bytes = new Uint8Array(Buffer.from(contents));
+    return { size: bytes.length, bytes: async () => bytes };
 }
 
 export async function openJournal(storage) {
@@ -24,4 +33,14 @@ export async function openJournal(storage) {
     await actions.openJournal();
     await flushPromises();
     return { ...actions, getState, device };
+}
+
+export function previewFile(journal, contents) {
+    journal.device.pickFile.mockResolvedValueOnce(createPickedFile(contents));
+    return journal.previewRestore();
+}
+
+export async function restoreFile(journal, contents) {
+    const { backup } = await previewFile(journal, contents);
+    return journal.restoreBackup(backup);
 }

@@ -1,30 +1,43 @@
-/** A reference model of the journal: the note of every live report, by id. */
+/**
+ * A reference model of the journal. Each `plan` method returns the rows that an action would
+ * write, as { id, trailName, note, isDeleted }.
+ */
+
+export function createModelRow({ id, trailName, note, deletedAt }) {
+    return { id, trailName, note, isDeleted: deletedAt !== null };
+}
 
 export class JournalModel {
-    notesById;
-    /** Deletions that undo would revert, as { id, note, isRestored }. */
-    undoable = [];
-
     constructor(reports) {
-        this.notesById = new Map(reports.map((report) => [report.id, report.note]));
+        this.rowsById = new Map(reports.map((report) => [report.id, createModelRow(report)]));
     }
 
-    addReport(id, note) {
-        this.notesById.set(id, note);
+    getRows() {
+        return [...this.rowsById.values()];
     }
 
-    updateReport(id, note) {
-        if (this.notesById.has(id)) this.notesById.set(id, note);
+    applyRows(rows) {
+        rows.forEach((row) => this.rowsById.set(row.id, row));
     }
 
-    deleteReport(id) {
-        if (!this.notesById.has(id)) return;
-        this.undoable.push({ id, note: this.notesById.get(id), isRestored: false });
-        this.notesById.delete(id);
+    planChange(id, changes) {
+        const row = this.rowsById.get(id);
+        return row && !row.isDeleted ? [{ ...row, ...changes }] : [];
     }
 
-    restoreReport(deletion) {
-        if (!deletion.isRestored) this.notesById.set(deletion.id, deletion.note);
-        deletion.isRestored = true;
+    planRename(oldName, trailName) {
+        return this.getRows()
+            .filter((row) => row.trailName === oldName)
+            .map((row) => ({ ...row, trailName }));
+    }
+
+    planUndo() {
+        return this.getRows()
+            .filter((row) => row.isDeleted)
+            .map((row) => ({ ...row, isDeleted: false }));
+    }
+
+    purgeDeletedRows() {
+        this.planUndo().forEach((row) => this.rowsById.delete(row.id));
     }
 }

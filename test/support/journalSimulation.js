@@ -1,29 +1,25 @@
 /** Runs the real store beside the reference model, on storage whose writes the test settles. */
 
+import { isDeepStrictEqual } from 'node:util';
+
 import { createJournalStore } from '../../src/stores';
-import { flushPromises } from './journal';
-import { JournalModel } from './journalModel';
+import { createTestDevice, flushPromises } from './journal';
+import { createModelRow, JournalModel } from './journalModel';
 import { createMemoryStorage } from './memoryStorage';
 import { buildFields } from './reports';
 
 export class JournalSimulation {
     pendingWrites = [];
-    /**
-     * Actions that have not resolved yet, oldest first. Each has `effects`: model changes as
-     * { id, note, apply }, where `note` is the expected note, or undefined for a deletion.
-     */
+    /** Actions that have not resolved yet, oldest first, as { planRows, isSuccessful }. */
     pendingActions = [];
-    reservedIds = [];
+    /** The notes of drafts that were discarded, and of every report that was ever stored. */
+    finishedNotes = new Set();
+    unfinishedUndo = null;
     sequenceNumber = 0;
 
-    constructor(reports) {
-        this.disk = createMemoryStorage({ reports });
-        this.model = new JournalModel(reports);
-        this.knownIds = reports.slice(0, 2).map((report) => report.id);
-    }
-
-    getActualEntries() {
-        return this.store.getState().reports.map((report) => [report.id, report.note]);
+    constructor(shardsByKey) {
+        this.disk = createMemoryStorage(shardsByKey);
+        this.model = new JournalModel(Object.values(shardsByKey).flat());
     }
 
     async launchApp() {
@@ -31,82 +27,98 @@ export class JournalSimulation {
             new Promise((resolve, reject) =>
                 this.pendingWrites.push({ key, value, resolve, reject }),
             );
-        this.store = createJournalStore({
-            storage: { getItem: this.disk.getItem, setItem },
-            createId: () => this.reservedIds.shift(),
-            playHaptic: async () => {},
-        });
-        this.store.actions.openJournal();
+        const { actions, getState } = createJournalStore(
+            createTestDevice({ getItem: this.disk.getItem, setItem }),
+        );
+        Object.assign(this, { actions, getState });
+        actions.openJournal();
         await flushPromises();
     }
 
-    addReport() {
-        const note = this.createUniqueText();
-        const id = this.createUniqueText();
-        this.reservedIds.push(id);
-        this.knownIds.push(id);
-        this.trackAction(this.store.actions.addReport(buildFields({ note })), [
-            { id, note, apply: () => this.model.addReport(id, note) },
-        ]);
+    editDraft() {
+        const note = this.getState().draft?.note ?? this.createUniqueText();
+        this.actions.setDraft(buildFields({ trailName: this.createUniqueText(), note }));
+        this.actions.persistDraft();
     }
 
-    updateReport(targetIndex) {
-        const id = this.knownIds[targetIndex % this.knownIds.length];
-        const note = this.createUniqueText();
-        const fields = buildFields({ note, date: `2026-05-1${targetIndex % 10}` });
-        this.trackAction(this.store.actions.updateReport(id, fields), [
-            { id, note, apply: () => this.model.updateReport(id, note) },
-        ]);
+    saveDraft() {
+        const { draft, draftReportId, isDraftLocked } = this.getState();
+        if (!draft || isDraftLocked) return;
+        const row = createModelRow({ ...draft, id: draftReportId, deletedAt: null });
+        this.trackAction(this.actions.saveDraft(draft), () => [row]);
     }
 
-    deleteReport(targetIndex) {
-        const id = this.knownIds[targetIndex % this.knownIds.length];
-        this.trackAction(this.store.actions.deleteReport(id), [
-            { id, note: undefined, apply: () => this.model.deleteReport(id) },
-        ]);
+    discardDraft() {
+        const { draft, isDraftLocked } = this.getState();
+        if (!draft || isDraftLocked) return;
+        this.hasDraftWriteFailed = false;
+        this.actions.discardDraft().then(() => {
+            // Storage that rejects the write necessarily keeps the draft.
+            if (!this.hasDraftWriteFailed) this.finishedNotes.add(draft.note);
+        });
+    }
+
+    updateReport(report) {
+        const changes = { trailName: report.trailName, note: this.createUniqueText() };
+        const fields = buildFields({ ...changes, date: `2026-05-1${this.sequenceNumber % 10}` });
+        this.trackAction(this.actions.updateReport(report.id, fields), () =>
+            this.model.planChange(report.id, changes),
+        );
+    }
+
+    deleteReport({ id }) {
+        if (this.getState().deletingIds.includes(id)) return;
+        this.trackAction(this.actions.deleteReport(id), () =>
+            this.model.planChange(id, { isDeleted: true }),
+        );
+    }
+
+    renameTrail({ trailKey, trailName }) {
+        const newName = this.createUniqueText();
+        this.trackAction(this.actions.renameTrail(trailKey, newName), () =>
+            this.model.planRename(trailName, newName),
+        );
     }
 
     undoDeletions() {
-        const effects = this.model.undoable.map((deletion) => ({
-            id: deletion.id,
-            note: deletion.note,
-            apply: () => this.model.restoreReport(deletion),
-        }));
-        this.trackAction(this.store.actions.undoDeletions(), effects);
+        if (this.getState().undoableReports.length === 0) return;
+        const undo = this.actions.undoDeletions();
+        this.unfinishedUndo = undo;
+        undo.then((isSuccessful) => {
+            if (isSuccessful && this.unfinishedUndo === undo) this.unfinishedUndo = null;
+        });
+        this.trackAction(undo, () => this.model.planUndo());
     }
 
-    /** Also fires the retry timers of failed purges. */
     closeUndoWindow() {
-        this.model.undoable = [];
-        this.store.actions.closeUndoWindow();
-        jest.runOnlyPendingTimers();
+        if (!this.unfinishedUndo) this.model.purgeDeletedRows();
+        this.actions.closeUndoWindow();
     }
 
     async killBeforeWrite() {
-        const interruptedAction = this.pendingActions[0];
-        this.pendingActions = [];
-        this.pendingWrites = [];
-        this.reservedIds = [];
+        // A write that was never acknowledged may have happened or not.
+        this.applyRows(this.keepStoredRows(this.pendingActions[0]?.planRows() ?? []));
+        this.model.purgeDeletedRows();
+        Object.assign(this, { pendingActions: [], pendingWrites: [], unfinishedUndo: null });
         jest.clearAllTimers();
         await this.launchApp();
-        if (interruptedAction) this.applyObservedEffects(interruptedAction.effects);
-        this.model.undoable = [];
     }
 
-    /** The pending write reaches the disk, but the app never learns of it. */
+    /** The pending writes reach the disk, but the app never learns of it. */
     async killAfterWrite() {
         for (const { key, value } of this.pendingWrites) this.disk.values.set(key, value);
         await this.killBeforeWrite();
     }
 
-    /** Settles the newest pending write first, which exposes writes that overlap. */
-    async settleWrite(isSuccessful) {
-        const write = this.pendingWrites.pop();
+    /** Settling writes out of order exposes any that overlap. */
+    async settleWrite({ isSuccessful, isNewestFirst }) {
+        const write = isNewestFirst ? this.pendingWrites.pop() : this.pendingWrites.shift();
         if (write && isSuccessful) {
             this.disk.values.set(write.key, write.value);
             write.resolve();
-        } else {
-            write?.reject(new Error('injected write failure'));
+        } else if (write) {
+            this.hasDraftWriteFailed ||= write.key === 'draft';
+            write.reject(new Error('injected write failure'));
         }
         await this.applyResolvedActions();
     }
@@ -114,26 +126,32 @@ export class JournalSimulation {
     async applyResolvedActions() {
         await flushPromises();
         while (this.pendingActions[0]?.isSuccessful !== undefined) {
-            const { isSuccessful, effects } = this.pendingActions.shift();
+            const { isSuccessful, planRows } = this.pendingActions.shift();
+            const rows = planRows();
             if (isSuccessful) {
-                effects.forEach((effect) => effect.apply());
-            } else if (effects.length > 1) {
-                // An undo of several reports can fail partway.
-                this.applyObservedEffects(effects);
+                this.applyRows(rows);
+            } else if (rows.length > 1) {
+                // An undo or a rename can fail part-way.
+                this.applyRows(this.keepStoredRows(rows));
             }
         }
     }
 
-    /** An effect that was never acknowledged may have happened or not. */
-    applyObservedEffects(effects) {
-        const actualNotes = new Map(this.getActualEntries());
-        for (const effect of effects) {
-            if (actualNotes.get(effect.id) === effect.note) effect.apply();
-        }
+    applyRows(rows) {
+        this.model.applyRows(rows);
+        rows.forEach((row) => this.finishedNotes.add(row.note));
     }
 
-    trackAction(promise, effects) {
-        const action = { effects, isSuccessful: undefined };
+    keepStoredRows(rows) {
+        const storedReports = ['reports', 'reports.1'].flatMap(
+            (key) => this.disk.readJson(key) ?? [],
+        );
+        const { rowsById } = new JournalModel(storedReports);
+        return rows.filter((row) => isDeepStrictEqual(row, rowsById.get(row.id)));
+    }
+
+    trackAction(promise, planRows) {
+        const action = { planRows, isSuccessful: undefined };
         this.pendingActions.push(action);
         promise.then((isSuccessful) => {
             action.isSuccessful = isSuccessful;

@@ -3,7 +3,7 @@
 const ANDROID_MAX_READ_BYTES = 2_000_000;
 const ANDROID_DATABASE_BYTES = 256 * 1024 * 1024;
 
-/** Values that are not strings are stored as JSON. Assign the predicates to inject failures. */
+/** Values that are not strings are stored as JSON. Assign the functions to inject faults. */
 export function createMemoryStorage(initialValues = {}) {
     const values = new Map(
         Object.entries(initialValues).map(([key, value]) => [
@@ -16,12 +16,15 @@ export function createMemoryStorage(initialValues = {}) {
         writtenKeys: [],
         shouldFailRead: () => false,
         shouldFailWrite: () => false,
+        getWriteDelay: () => 0,
         readJson: (key) => JSON.parse(values.get(key) ?? 'null'),
         async getItem(key) {
             if (storage.shouldFailRead(key)) throw new Error(`getItem failed for key '${key}'`);
             return values.get(key) ?? null;
         },
         async setItem(key, value) {
+            const delayMs = storage.getWriteDelay(key);
+            if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
             if (storage.shouldFailWrite(key, value))
                 throw new Error(`setItem failed for key '${key}'`);
             storage.writtenKeys.push(key);

@@ -26,3 +26,23 @@ export function buildReport(overrides = {}) {
 export function buildReports(reportCount, overrides = {}) {
     return Array.from({ length: reportCount }, () => buildReport(overrides));
 }
+
+/** Returns reports for the trails T00, T01 and so on, which Reports lists in that order. */
+export function buildNumberedReports(reportCount) {
+    return Array.from({ length: reportCount }, (_, index) =>
+        buildReport({
+            trailName: `T${String(index).padStart(2, '0')}`,
+            createdAt: reportCount - index,
+        }),
+    );
+}
+
+export function buildBackupText(reports, overrides = {}) {
+    return JSON.stringify({
+        app: 'cairnbook',
+        schemaVersion: 1,
+        exportedAt: NOW - 1000,
+        reports,
+        ...overrides,
+    });
+}

@@ -1,5 +1,6 @@
 import {
     addCalendarDays,
+    createDateFormatter,
     formatRelativeDate,
     getDelayToNextMinute,
     getEndOfLocalDay,
@@ -49,11 +50,11 @@ describe.each([
     beforeEach(() => setSystemTimeZone(timeZone));
 
     test('midday falls on that date', () => {
-        expect(getLocalDate(getLocalMidday(date).getTime())).toBe(date);
+        expect(getLocalDate(getLocalMidday(date, createDateFormatter()).getTime())).toBe(date);
     });
 
     test('the day ends at its last millisecond', () => {
-        expect(getEndOfLocalDay(date).toISOString()).toBe(expectedEnd);
+        expect(getEndOfLocalDay(date, createDateFormatter()).toISOString()).toBe(expectedEnd);
     });
 });
 

@@ -5,7 +5,9 @@ import { conditionThemes, gradients, palette, sceneColors } from '../../src/them
 // axe cannot measure text on gradients or drawings, so those pairs are checked here.
 test.each([
     ...gradients.button.map((background) => [palette.textStrong, background]),
-    ...sceneColors.dusk.sky.map((background) => [palette.accentTextBright, background]),
+    ...Object.values(sceneColors)
+        .flatMap((colors) => colors.sky)
+        .map((background) => [palette.accentTextBright, background]),
     ...Object.values(conditionThemes).map((theme) => [theme.textColor, theme.badgeColor]),
     ...Object.values(sceneColors).map((colors) => [palette.textStrong, colors.badge]),
     [palette.textStrong, palette.dangerSurface],

@@ -2,11 +2,17 @@ import { validateDraft } from '../../src/models';
 import { TODAY } from '../support/reports';
 
 function validateOverrides(overrides, storedDate) {
-    const draft = { trailName: 'Pine Ridge', date: null, condition: 'icy', note: '', ...overrides };
+    const draft = {
+        trailName: 'Pine Ridge',
+        date: TODAY,
+        condition: 'icy',
+        note: '',
+        ...overrides,
+    };
     return validateDraft(draft, TODAY, storedDate);
 }
 
-test('a minimal draft becomes a report for today with no note', () => {
+test('a minimal draft becomes a report with no note', () => {
     expect(validateOverrides({}).fields).toEqual({
         trailName: 'Pine Ridge',
         date: TODAY,
@@ -58,3 +64,13 @@ test('decomposed text has the length of composed text', () => {
 test('a stored date stays valid after it has become tomorrow', () => {
     expect(validateOverrides({ date: '2026-05-21' }, '2026-05-21').fields.date).toBe('2026-05-21');
 });
+
+test.each(['trailName', 'note'])(
+    'a %s far past its limit is refused without being normalized',
+    (field) => {
+        const normalize = jest.spyOn(String.prototype, 'normalize');
+        const { errors } = validateOverrides({ [field]: `a${'\u0301\u0316'.repeat(80_000)}` });
+        expect(normalize.mock.calls.length).toBe(0);
+        expect(errors[field]).toMatch(/too long$/);
+    },
+);

@@ -1,11 +1,19 @@
 import {
     getRecentTrails,
     getTrails,
-    searchReports,
+    compareReports,
+    createExcerpt,
+    filterReports,
+    findFilterOffer,
+    parseQuery,
+    splitAtMatches,
     searchTrails,
     suggestTrails,
 } from '../../src/models';
+import { foldText } from '../../src/utils';
 import { buildReport } from '../support/reports';
+
+const searchReports = (reports, text) => filterReports(reports, { text });
 
 function countMatches(query, text) {
     const namedReports = [buildReport({ trailName: text })];
@@ -17,6 +25,28 @@ function countMatches(query, text) {
 }
 
 test.each([
+    ['heron loop', 'Heron Lake Loop'],
+    ['loop heron', 'Heron Lake Loop'],
+    ['tree down', 'Downed tree at the fork'],
+    ['mt hood', 'Mt Hood'],
+    ['mt hood', 'Mt. Hood'],
+    ['mt. hood', 'Mt Hood'],
+    ['mt. hood', 'Mt. Hood'],
+    ['washed out', 'washed out'],
+    ['washed out', 'washed-out'],
+    ['washed-out', 'washed out'],
+    ['washed-out', 'washed-out'],
+    ['footbridge', 'Foot-bridge'],
+    ['Ramstein-Bretzwil', 'Ramstein - Bretzwil'],
+    ['槍・穂高', '槍、穂高'],
+    ['°C', '-5 ℃'],
+    ['جبل اخضر', 'جَبَل أخضر'],
+    ['قلعه', 'قلعـــة'],
+    ['כרמל', 'הַר הַכַּרְמֶל'],
+    ['12', 'مسار ١٢'],
+    ['かもしか', 'カモシカ尾根'],
+    ['ガケ', 'がけ'],
+    ['елка', 'Ёлка'],
     ['ECHO', 'Col de l’Écho'],
     ['écho', 'Col de l’Écho'],
     ['écho', 'Echo Lake'],
@@ -46,9 +76,14 @@ test.each([
 });
 
 test.each([
+    ['heron loop', 'Heron Pond'],
+    ['berg', 'Ober Grat'],
+    ['.*', 'Mt. Hood *'],
+    ["'", 'Pine Ridge'],
     ['(', 'Pine Ridge'],
     ['.*', 'Pine Ridge'],
     ['かき', 'かぎ'],
+    ['かき', 'カギ'],
     ['कम', 'काम'],
     ['사', '산'],
 ])('%j does not find %j', (query, text) => {
@@ -56,30 +91,88 @@ test.each([
 });
 
 test.each([
-    ['ramstein bretzwil', 'Ramstein - Bretzwil'],
-    ['Ramstein-Bretzwil', 'Ramstein - Bretzwil'],
-    ['mt hood', 'Mt. Hood'],
-    ['ruti safien', 'Rüti(Safien)'],
-])('%j finds the trail %j despite its punctuation', (query, trailName) => {
+    ['bluebell', 'Blue Bell Gap'],
+    ['7b', 'Route 7-B'],
+])('%j finds the name %j across its separators', (query, trailName) => {
     expect(countMatches(query, trailName)).toMatchObject({ byName: 1, byTrail: 1 });
 });
 
-test('a query does not match across the name and the note', () => {
-    const reports = [buildReport({ trailName: 'Pine', note: 'Ridge' })];
-    expect(searchReports(reports, 'pine ridge')).toEqual([]);
+test('each word can be in the name or in the note', () => {
+    const reports = ['The bridge is out', 'Dry', null].map((note) =>
+        buildReport({ trailName: 'Heron Lake Loop', note }),
+    );
+    expect(searchReports(reports, 'heron bridge')).toEqual([reports[0]]);
+});
+
+test.each([
+    ['The bridge isn’t safe', 0],
+    ['Brücke gesperrt', 1],
+    ['橋が流された', 2],
+])('folding %j calls normalize %i times', (text, expectedCount) => {
+    const normalize = jest.spyOn(String.prototype, 'normalize');
+    foldText(text);
+    expect(normalize).toHaveBeenCalledTimes(expectedCount);
+    normalize.mockRestore();
+});
+
+describe('a card', () => {
+    const formatSegments = (segments) =>
+        segments.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join('');
+
+    test.each([
+        ['tree down', '[Down]ed [tree]'],
+        ['echo', 'Col de l’[E\u0301cho]'],
+        ['strasse', 'Alte [Straße] 3'],
+        ['devils', '🥾 [Devil’s] Den'],
+        ['bluebell', '[Blue Bell] Gap'],
+        ['berg', 'Ober Grat, Ar[berg]'],
+        ['かぎ', 'かき [ｶｷﾞ]'],
+        ['اخضر', 'جَبَل [أَخْضَر]'],
+        ['(', 'Rüti[(]Safien)'],
+    ])('emphasises %j as %j', (searchText, expected) => {
+        const text = expected.replace(/[[\]]/g, '');
+        expect(formatSegments(splitAtMatches(text, parseQuery(searchText)))).toBe(expected);
+    });
+
+    test.each([
+        ['dry', '[Dry] to the hut and then one long climb up to a fallen oak'],
+        ['oak', '…up to a fallen [oak]'],
+        ['dry oak', '[Dry] to the … fallen [oak]'],
+    ])('with room for 40 characters shows the matches of %j', (searchText, expected) => {
+        const segments = splitAtMatches(
+            'Dry to the hut and then one long climb up to a fallen oak',
+            parseQuery(searchText),
+        );
+        expect(formatSegments(createExcerpt(segments, 40))).toBe(expected);
+    });
+});
+
+test.each([
+    [' ICY ', { condition: 'icy' }],
+    ['ice', { condition: 'icy' }],
+    ['mud', { condition: 'muddy' }],
+    ['Sept.', { monthIndex: 8 }],
+    ['ma', null],
+    ['marsh', null],
+    ['icy steps', null],
+])('the search text %j offers the filter %j', (searchText, expected) => {
+    expect(findFilterOffer(searchText)).toEqual(expected);
 });
 
 describe('suggestions', () => {
     function getSuggestedNames(reports, query) {
-        return suggestTrails(getRecentTrails(reports), query).map((trail) => trail.displayName);
+        return suggestTrails(getRecentTrails(reports.sort(compareReports)), query).map(
+            (trail) => trail.displayName,
+        );
     }
 
-    test('start with the last trail saved, even if its report is backdated', () => {
+    test('start with the last trail saved, then follow the date of the latest report', () => {
         const reports = [
             buildReport({ trailName: 'Recent' }),
-            buildReport({ trailName: 'Backdated', date: '2020-01-01' }),
+            buildReport({ trailName: 'Backfilled', date: '2021-01-01' }),
+            buildReport({ trailName: 'Saved last', date: '2020-01-01' }),
         ];
-        expect(getSuggestedNames(reports, '')).toEqual(['Backdated', 'Recent']);
+        expect(getSuggestedNames(reports, '')).toEqual(['Saved last', 'Recent', 'Backfilled']);
     });
 
     test('put word starts before other matches', () => {

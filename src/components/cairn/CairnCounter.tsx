@@ -1,9 +1,10 @@
 /** The Dashboard's scene: the cairn, the total, today's count and the next milestone. */
 
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useScreenSize } from '../../hooks';
 import { countReportsToNextStone, getStoneCount } from '../../models';
-import { gap, palette, radius, sceneColors, sizes } from '../../theme';
+import { gap, palette, radius, sceneColors } from '../../theme';
 import { formatCount, formatNumber, pluralizeNoun } from '../../utils';
 import { Typography } from '../common';
 import Cairn from './Cairn';
@@ -11,7 +12,6 @@ import CairnTotal from './CairnTotal';
 import Landscape from './Landscape';
 
 const SCENE_PADDING = 20;
-const EMPTY_CAIRN_SIZE = 196;
 // Fractions of the scene's width.
 const CAIRN_SIZE_RATIO = 0.48;
 const SCENE_HEIGHT_RATIO = 0.6;
@@ -22,15 +22,13 @@ interface CairnCounterProps {
 }
 
 export default function CairnCounter({ total, todayCount }: CairnCounterProps) {
-    const { width: windowWidth } = useWindowDimensions();
-    const sceneWidth = Math.min(windowWidth, sizes.maxContentWidth) - 2 * gap.md;
+    const sceneWidth = useScreenSize().contentWidth;
     const cairnSize = sceneWidth * CAIRN_SIZE_RATIO;
     const textWidth = sceneWidth - cairnSize - SCENE_PADDING;
     // The cairn is narrow at the height of the total.
     const totalWidth = textWidth + cairnSize / 4;
 
-    const isEmpty = total === 0;
-    const lighting = isEmpty ? 'overcast' : 'dusk';
+    const lighting = total === 0 ? 'dawn' : 'dusk';
     const remainingCount = countReportsToNextStone(total);
     const todayText = `${formatNumber(todayCount)} today`;
 
@@ -42,13 +40,10 @@ export default function CairnCounter({ total, todayCount }: CairnCounterProps) {
             style={[styles.scene, { minHeight: sceneWidth * SCENE_HEIGHT_RATIO }]}
         >
             <Landscape lighting={lighting} />
-            <View style={[styles.cairn, isEmpty && styles.emptyCairn]}>
-                <Cairn
-                    stoneCount={getStoneCount(total)}
-                    size={isEmpty ? EMPTY_CAIRN_SIZE : cairnSize}
-                />
+            <View style={styles.cairn}>
+                <Cairn stoneCount={getStoneCount(total)} size={cairnSize} />
             </View>
-            <View style={isEmpty ? styles.emptyCounts : styles.counts}>
+            <View style={styles.counts}>
                 <CairnTotal total={total} maxWidth={totalWidth} />
                 <Typography variant="body" color={palette.accentTextBright} style={styles.unit}>
                     {pluralizeNoun('report', total)}
@@ -58,7 +53,7 @@ export default function CairnCounter({ total, todayCount }: CairnCounterProps) {
                         {todayText}
                     </Typography>
                 </View>
-                {!isEmpty && remainingCount !== null && (
+                {remainingCount !== null && (
                     <Typography
                         variant="caption"
                         color={palette.accentTextBright}
@@ -81,14 +76,12 @@ const styles = StyleSheet.create({
         bottom: gap.sm,
         alignItems: 'flex-end',
     },
-    emptyCairn: { alignItems: 'center' },
     counts: {
         alignItems: 'flex-start',
         flexGrow: 1,
         paddingHorizontal: SCENE_PADDING,
         paddingVertical: 12,
     },
-    emptyCounts: { alignItems: 'center', paddingTop: gap.md, paddingBottom: 104 },
     unit: { marginTop: -gap.sm },
     todayBadge: {
         marginVertical: gap.sm,

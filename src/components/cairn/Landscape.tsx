@@ -13,7 +13,7 @@ import Svg, {
     Stop,
 } from 'react-native-svg';
 
-import { sceneColors } from '../../theme';
+import { sceneColors, sceneLighting } from '../../theme';
 
 const STARS = [
     { cx: 148, cy: 18, r: 0.8, opacity: 0.5 },
@@ -26,6 +26,10 @@ const STARS = [
     { cx: 322, cy: 92, r: 0.7, opacity: 0.4 },
 ];
 const MOON = 'M326 21a11 11 0 1 0 10 16a9.5 9.5 0 0 1 -10 -16Z';
+// It rises in the saddle of the far ridge.
+const SUN = { cx: 279, cy: 127, r: 17 };
+const SUNSET_GLOW = { cx: 112, cy: 166, rx: 190, ry: 70 };
+const SUNRISE_GLOW = { cx: SUN.cx, cy: SUN.cy, rx: 190, ry: 104 };
 const FAR_RIDGE =
     'M0 166L34 155L58 160L96 148L118 153L150 131L163 135L188 110L222 140L252 126L286 134L326 102L360 128V216H0Z';
 const FAR_RIDGE_HIGHLIGHTS =
@@ -42,6 +46,7 @@ interface LandscapeProps {
 export default memo(function Landscape({ lighting }: LandscapeProps) {
     const id = useId();
     const colors = sceneColors[lighting];
+    const isDawn = lighting === 'dawn';
     return (
         <Svg
             width="100%"
@@ -63,11 +68,15 @@ export default memo(function Landscape({ lighting }: LandscapeProps) {
                 </RadialGradient>
             </Defs>
             <Rect width={360} height={216} fill={`url(#${id}sky)`} />
-            <Ellipse cx={112} cy={166} rx={190} ry={70} fill={`url(#${id}glow)`} />
+            <Ellipse {...(isDawn ? SUNRISE_GLOW : SUNSET_GLOW)} fill={`url(#${id}glow)`} />
             {STARS.map((star) => (
                 <Circle key={star.cx} {...star} fill={colors.star} />
             ))}
-            <Path d={MOON} fill={colors.star} opacity={0.9} />
+            {isDawn ? (
+                <Circle {...SUN} fill={sceneLighting.sun} />
+            ) : (
+                <Path d={MOON} fill={colors.star} opacity={0.9} />
+            )}
             <Path d={FAR_RIDGE} fill={colors.farRidge} />
             <Path d={FAR_RIDGE_HIGHLIGHTS} fill={colors.farRidgeHighlight} />
             <Path d={NEAR_RIDGE} fill={colors.nearRidge} />

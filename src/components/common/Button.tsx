@@ -1,19 +1,22 @@
 /** A full-size button: violet for a screen's main action, grey for the others. */
 
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useNoticeableWait } from '../../hooks';
 import { gap, gradients, maxFontScales, palette, radius, shadows, sizes } from '../../theme';
 import Icon, { type IconName } from './Icon';
 import Touchable from './Touchable';
 import Typography from './Typography';
 
-interface ButtonProps {
+export interface ButtonProps {
     label: string;
     onPress: () => void;
     variant?: 'primary' | 'secondary' | 'danger';
     icon?: IconName;
     isDisabled?: boolean;
+    /** Disables the button, and shows a spinner if the wait can be noticed. */
+    isBusy?: boolean;
     /** Read by screen readers after the label. */
     hint?: string;
     testID?: string;
@@ -25,9 +28,11 @@ export default function Button({
     variant = 'primary',
     icon,
     isDisabled = false,
+    isBusy = false,
     hint,
     testID,
 }: ButtonProps) {
+    const hasSpinner = useNoticeableWait(isBusy);
     const hasGradient = variant === 'primary' && !isDisabled;
     const enabledColor = variant === 'danger' ? palette.dangerText : palette.textStrong;
     const color = isDisabled ? palette.textMuted : enabledColor;
@@ -35,7 +40,8 @@ export default function Button({
         <Touchable
             aria-label={label}
             accessibilityHint={hint}
-            disabled={isDisabled}
+            aria-busy={isBusy}
+            disabled={isDisabled || isBusy}
             onPress={onPress}
             testID={testID}
             style={[styles.button, hasGradient && styles.shadow]}
@@ -48,7 +54,8 @@ export default function Button({
                     style={[StyleSheet.absoluteFill, styles.gradient]}
                 />
             )}
-            {icon && <Icon name={icon} color={color} size={22} />}
+            {hasSpinner && <ActivityIndicator aria-hidden color={color} testID="busy-spinner" />}
+            {icon && !hasSpinner && <Icon name={icon} color={color} size={22} />}
             <Typography
                 variant="subhead"
                 color={color}

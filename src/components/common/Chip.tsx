@@ -1,8 +1,8 @@
 /** A pill-shaped shortcut: a suggested trail, a relative date or the active filter. */
 
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { gap, palette, radius } from '../../theme';
+import { palette, radius, sizes } from '../../theme';
 import Icon, { type IconName } from './Icon';
 import Touchable from './Touchable';
 import Typography from './Typography';
@@ -12,7 +12,13 @@ interface ChipProps {
     isSelected: boolean;
     onPress: () => void;
     accessibleName?: string;
+    leadingIcon?: { name: IconName; color: string };
     trailingIcon?: IconName;
+    isDisabled?: boolean;
+    /** One line by default, on which a long label loses its middle. */
+    maxLineCount?: number;
+    maxFontScale?: number;
+    style?: StyleProp<ViewStyle>;
     testID?: string;
 }
 
@@ -21,7 +27,12 @@ export default function Chip({
     isSelected,
     onPress,
     accessibleName = label,
+    leadingIcon,
     trailingIcon,
+    isDisabled,
+    maxLineCount = 1,
+    maxFontScale,
+    style,
     testID,
 }: ChipProps) {
     const color = isSelected ? palette.accentTextBright : palette.textStrong;
@@ -29,11 +40,20 @@ export default function Chip({
         <Touchable
             aria-label={accessibleName}
             accessibilityState={{ selected: isSelected }}
+            disabled={isDisabled}
             onPress={onPress}
             testID={testID}
-            style={[styles.chip, isSelected && styles.selected]}
+            style={[styles.chip, isSelected && styles.selected, style]}
         >
-            <Typography variant="detail" color={color} numberOfLines={1} style={styles.label}>
+            {leadingIcon && <Icon {...leadingIcon} size={16} />}
+            <Typography
+                variant="chip"
+                color={color}
+                numberOfLines={maxLineCount}
+                ellipsizeMode={maxLineCount === 1 ? 'middle' : 'tail'}
+                maxFontSizeMultiplier={maxFontScale}
+                style={styles.label}
+            >
                 {label}
             </Typography>
             {trailingIcon && <Icon name={trailingIcon} color={color} size={18} />}
@@ -46,9 +66,10 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        gap: gap.xs,
-        maxWidth: 280,
-        paddingHorizontal: 12,
+        flexShrink: 1,
+        gap: 6,
+        maxWidth: sizes.maxChipWidth,
+        paddingHorizontal: sizes.chipPadding,
         borderRadius: radius.pill,
         borderWidth: 1,
         borderColor: palette.raised,

@@ -1,21 +1,20 @@
 /** A date drawn as a form input. Each platform's picker makes it pressable. */
 
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useScreenSize } from '../../hooks';
 import { gap, palette, sizes, surfaces } from '../../theme';
 import { formatDate, type CalendarDate } from '../../utils';
 import Icon from './Icon';
 import Typography from './Typography';
-
-// Below this window width, only the compact field leaves room for Today and Yesterday beside it.
-const MIN_REGULAR_WIDTH = 375;
 
 interface DateDisplayProps {
     date: CalendarDate;
 }
 
 export default function DateDisplay({ date }: DateDisplayProps) {
-    const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+    // On a narrow screen, only the compact field leaves room for Today and Yesterday beside it.
+    const isCompact = useScreenSize().isNarrow;
     return (
         <View style={[styles.field, isCompact && styles.compactField]}>
             {!isCompact && (

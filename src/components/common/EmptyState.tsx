@@ -34,7 +34,7 @@ export default function EmptyState({ icon, title, description, children }: Empty
 }
 
 const styles = StyleSheet.create({
-    content: { flexGrow: 1, alignItems: 'center', gap: gap.md, padding: gap.lg },
+    content: { flexGrow: 1, alignItems: 'center', gap: gap.md, padding: gap.md },
     centered: { justifyContent: 'center' },
     iconCircle: {
         width: 88,

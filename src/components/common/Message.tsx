@@ -7,7 +7,7 @@ import Typography from './Typography';
 
 interface MessageProps {
     title: string;
-    description: string;
+    description?: string;
 }
 
 export default function Message({ title, description }: MessageProps) {
@@ -16,9 +16,11 @@ export default function Message({ title, description }: MessageProps) {
             <Typography variant="headline" role="heading" style={styles.text}>
                 {title}
             </Typography>
-            <Typography variant="body" color={palette.textBody} style={styles.text}>
-                {description}
-            </Typography>
+            {description !== undefined && (
+                <Typography variant="body" color={palette.textBody} style={styles.text}>
+                    {description}
+                </Typography>
+            )}
         </View>
     );
 }

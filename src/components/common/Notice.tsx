@@ -17,22 +17,34 @@ const ICONS = {
 interface NoticeProps {
     type: keyof typeof ICONS;
     message: string;
+    detail?: string;
     action?: { label: string; onPress: () => void };
 }
 
-export default function Notice({ type, message, action }: NoticeProps) {
-    useAnnouncement(message);
+export default function Notice({ type, message, detail, action }: NoticeProps) {
+    useAnnouncement(detail ? `${message}: ${detail}` : message);
     return (
         <View style={styles.notice}>
             <Icon {...ICONS[type]} />
-            <Typography
-                variant="body"
+            <View
+                accessible
                 role="alert"
-                maxFontSizeMultiplier={maxFontScales.pinned}
-                style={styles.message}
+                style={[styles.message, detail !== undefined && styles.messageWithDetail]}
             >
-                {message}
-            </Typography>
+                <Typography variant="body" maxFontSizeMultiplier={maxFontScales.pinned}>
+                    {message}
+                </Typography>
+                {detail !== undefined && (
+                    <Typography
+                        variant="caption"
+                        color={palette.textBody}
+                        numberOfLines={2}
+                        maxFontSizeMultiplier={maxFontScales.pinned}
+                    >
+                        {detail}
+                    </Typography>
+                )}
+            </View>
             {action && (
                 <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
                     <Typography
@@ -58,5 +70,6 @@ const styles = StyleSheet.create({
         boxShadow: shadows.notice,
     },
     message: { flex: 1, paddingHorizontal: gap.sm, paddingVertical: 14 },
+    messageWithDetail: { paddingVertical: gap.sm },
     action: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: gap.md },
 });

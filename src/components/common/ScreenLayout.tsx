@@ -1,7 +1,7 @@
 /** The frame of every screen: header, content, notices, and the main action pinned below. */
 
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,11 +10,16 @@ import { gap, maxFontScales, palette, sizes } from '../../theme';
 import IconButton from './IconButton';
 import Typography from './Typography';
 
+/** The height of the pinned footer, which rides on top of the keyboard. */
+export const FooterHeightContext = createContext(0);
+
 interface ScreenLayoutProps {
     title: string;
     /** Secondary text at the end of the header, such as a count. */
     subtitle?: string;
+    headerAction?: ReactNode;
     onBack?: () => void;
+    /** Drawn over the end of the content. A form puts its notices in `mainAction` instead. */
     notices?: ReactNode;
     mainAction?: ReactNode;
     children: ReactNode;
@@ -23,11 +28,13 @@ interface ScreenLayoutProps {
 export default function ScreenLayout({
     title,
     subtitle,
+    headerAction,
     onBack,
     notices,
     mainAction,
     children,
 }: ScreenLayoutProps) {
+    const [footerHeight, setFooterHeight] = useState(0);
     const insets = useSafeAreaInsets();
     // Undefined outside the tabs. It includes the bottom inset.
     const tabBarHeight = use(BottomTabBarHeightContext);
@@ -51,6 +58,7 @@ export default function ScreenLayout({
                     variant="title"
                     role="heading"
                     maxFontSizeMultiplier={maxFontScales.header}
+                    style={styles.title}
                 >
                     {title}
                 </Typography>
@@ -64,15 +72,20 @@ export default function ScreenLayout({
                         {subtitle}
                     </Typography>
                 )}
+                {headerAction}
             </View>
             <View style={styles.content}>
-                {children}
+                <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
                 <KeyboardStickyView offset={stickyOffset} style={styles.notices}>
                     {notices}
                 </KeyboardStickyView>
             </View>
             {mainAction && (
-                <KeyboardStickyView offset={stickyOffset} style={styles.footer}>
+                <KeyboardStickyView
+                    offset={stickyOffset}
+                    onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+                    style={styles.footer}
+                >
                     {mainAction}
                 </KeyboardStickyView>
             )}
@@ -90,7 +103,8 @@ const styles = StyleSheet.create({
         paddingHorizontal: gap.md,
     },
     headerWithBack: { paddingLeft: gap.xs },
-    subtitle: { flex: 1, marginLeft: gap.sm, textAlign: 'right' },
+    title: { flexGrow: 1 },
+    subtitle: { flexShrink: 1, marginLeft: gap.sm, textAlign: 'right' },
     content: { flex: 1 },
     notices: {
         position: 'absolute',
@@ -101,6 +115,7 @@ const styles = StyleSheet.create({
         pointerEvents: 'box-none',
     },
     footer: {
+        gap: gap.sm,
         paddingHorizontal: gap.md,
         paddingTop: gap.sm,
         paddingBottom: 12,

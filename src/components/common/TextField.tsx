@@ -70,10 +70,7 @@ const styles = StyleSheet.create({
         fontFamily: textStyles.body.fontFamily,
         fontSize: textStyles.body.fontSize,
         color: palette.textStrong,
-        // The container's border shows focus, in place of the browser's outline.
-        outlineStyle: 'solid',
-        outlineWidth: 0,
     },
     inputWithIcon: { paddingLeft: sizes.cardPadding + ICON_SIZE + gap.sm },
-    multiline: { minHeight: 104, textAlignVertical: 'top' },
+    multiline: { minHeight: 84, textAlignVertical: 'top' },
 });

@@ -1,6 +1,5 @@
 /** The base of every control: a minimum touch target that dims while it is pressed. */
 
-import { use } from 'react';
 import {
     Pressable,
     StyleSheet,
@@ -11,8 +10,10 @@ import {
 } from 'react-native';
 
 import { sizes } from '../../theme';
-import { getEventPoint } from '../../utils';
-import { GuardTapPointContext } from './DoubleTapGuard';
+import { getTap, isDoubleTap, type Tap } from '../../utils';
+
+// Shared, because the second tap of a double tap lands on whatever the first one revealed.
+let lastTap: Tap | null = null;
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
     style?: StyleProp<ViewStyle>;
@@ -24,11 +25,10 @@ export default function Touchable({
     onPress,
     ...pressableProps
 }: TouchableProps) {
-    const guardTapPoint = use(GuardTapPointContext);
-
     function handlePress(event: GestureResponderEvent): void {
-        const tapPoint = getEventPoint(event);
-        if (tapPoint) guardTapPoint(tapPoint);
+        const tap = getTap(event);
+        if (tap && lastTap && isDoubleTap(lastTap, tap)) return;
+        lastTap = tap;
         onPress?.(event);
     }
 

@@ -15,5 +15,10 @@ export default function Typography({
     style,
     ...textProps
 }: TypographyProps) {
-    return <Text {...textProps} style={[textStyles[variant], { color }, style]} />;
+    const { lineHeight, ...fontStyle } = textStyles[variant];
+    // Android caps the font size with maxFontSizeMultiplier, but scales lineHeight in full.
+    const isCapped = textProps.maxFontSizeMultiplier !== undefined;
+    return (
+        <Text {...textProps} style={[fontStyle, !isCapped && { lineHeight }, { color }, style]} />
+    );
 }

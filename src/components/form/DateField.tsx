@@ -13,9 +13,9 @@ interface DateFieldProps {
 
 export default function DateField({ form }: DateFieldProps) {
     const { DatePicker } = useDevice();
-    const { today } = form;
+    const { today, isLocked } = form;
     const yesterday = addCalendarDays(today, -1);
-    const date = form.draft.date ?? today;
+    const { date } = form.draft;
 
     function selectDate(selectedDate: CalendarDate): void {
         form.updateDraft({ date: selectedDate });
@@ -26,17 +26,24 @@ export default function DateField({ form }: DateFieldProps) {
         <FormField label="Date" error={form.getVisibleError('date')}>
             <View style={styles.row}>
                 <View style={styles.picker}>
-                    <DatePicker value={date} maximumDate={today} onChange={selectDate} />
+                    <DatePicker
+                        value={date}
+                        maximumDate={today}
+                        isDisabled={isLocked}
+                        onChange={selectDate}
+                    />
                 </View>
                 <View style={styles.shortcuts}>
                     <Chip
                         label="Today"
                         isSelected={date === today}
+                        isDisabled={isLocked}
                         onPress={() => selectDate(today)}
                     />
                     <Chip
                         label="Yesterday"
                         isSelected={date === yesterday}
+                        isDisabled={isLocked}
                         onPress={() => selectDate(yesterday)}
                     />
                 </View>

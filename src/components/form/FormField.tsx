@@ -3,9 +3,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '../../hooks';
 import { gap, palette } from '../../theme';
-import { Typography } from '../common';
+import { ErrorText, Typography } from '../common';
 
 interface FormFieldProps {
     label: string;
@@ -16,7 +15,6 @@ interface FormFieldProps {
 }
 
 export default function FormField({ label, error, isOptional, counter, children }: FormFieldProps) {
-    useAnnouncement(error && `${label}: ${error}`);
     return (
         <View>
             <View style={styles.header}>
@@ -43,11 +41,7 @@ export default function FormField({ label, error, isOptional, counter, children 
             </View>
             {children}
             <View style={styles.errorSlot}>
-                {error && (
-                    <Typography variant="caption" color={palette.dangerText} role="alert">
-                        {error}
-                    </Typography>
-                )}
+                {error && <ErrorText message={error} subject={label} />}
             </View>
         </View>
     );

@@ -1,6 +1,6 @@
 /** The fields that Add Report and Edit Report share. */
 
-import { useEffect, useEffectEvent, useRef, type Ref } from 'react';
+import { use, useEffect, useEffectEvent, useRef, type Ref } from 'react';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import {
     KeyboardAwareScrollView,
@@ -9,15 +9,12 @@ import {
 
 import type { ReportFormState } from '../../hooks';
 import { CONDITIONS, MAX_NOTE_LENGTH, type Condition, type TrailSummary } from '../../models';
-import { gap, sizes } from '../../theme';
-import { TextField } from '../common';
+import { gap } from '../../theme';
+import { FooterHeightContext, TextField } from '../common';
 import ConditionChip from './ConditionChip';
 import DateField from './DateField';
 import FormField from './FormField';
 import TrailNameField from './TrailNameField';
-
-// Keeps the caret above Save, which sits on top of the keyboard.
-const CARET_BOTTOM_OFFSET = sizes.buttonHeight + gap.xxl;
 
 interface ReportFormProps {
     form: ReportFormState;
@@ -27,6 +24,8 @@ interface ReportFormProps {
 
 export default function ReportForm({ form, trails, trailNameRef }: ReportFormProps) {
     const noteError = form.getVisibleError('note');
+    // Keeps the caret above Save and any notice, which sit on top of the keyboard.
+    const caretBottomOffset = use(FooterHeightContext) + gap.xl;
 
     const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
     const scrollToFirstError = useEffectEvent(() => {
@@ -50,19 +49,25 @@ export default function ReportForm({ form, trails, trailNameRef }: ReportFormPro
     return (
         <KeyboardAwareScrollView
             ref={scrollRef}
-            bottomOffset={CARET_BOTTOM_OFFSET}
+            bottomOffset={caretBottomOffset}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
         >
             <TrailNameField form={form} trails={trails} inputRef={trailNameRef} />
             <DateField form={form} />
             <FormField label="Condition" error={form.getVisibleError('condition')}>
-                <View role="radiogroup" aria-label="Condition" style={styles.conditions}>
+                <View
+                    collapsable={false}
+                    role="radiogroup"
+                    aria-label="Condition"
+                    style={styles.conditions}
+                >
                     {CONDITIONS.map((condition) => (
                         <ConditionChip
                             key={condition}
                             condition={condition}
                             isSelected={condition === form.draft.condition}
+                            isDisabled={form.isLocked}
                             onPress={() => selectCondition(condition)}
                         />
                     ))}
@@ -76,6 +81,8 @@ export default function ReportForm({ form, trails, trailNameRef }: ReportFormPro
             >
                 <TextField
                     multiline
+                    scrollEnabled={false}
+                    editable={!form.isLocked}
                     aria-label="Note"
                     placeholder="Any hazards? Fallen trees, washouts, deep crossings…"
                     value={form.draft.note}

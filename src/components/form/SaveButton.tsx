@@ -1,6 +1,6 @@
 /** Save, enabled only for a valid form. A tap while it is disabled shows what is missing. */
 
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 
 import type { ReportFormState } from '../../hooks';
 import type { ReportFields } from '../../models';
@@ -8,18 +8,26 @@ import { Button } from '../common';
 
 interface SaveButtonProps {
     form: ReportFormState;
-    onSave: (fields: ReportFields) => Promise<void>;
+    onSave: (fields: ReportFields) => void;
 }
 
 export default function SaveButton({ form, onSave }: SaveButtonProps) {
-    const isDisabled = form.firstError !== undefined;
+    const { fields } = form;
+    const isDisabled = fields === null;
+
+    function saveFields(): void {
+        Keyboard.dismiss();
+        if (fields) onSave(fields);
+    }
+
     return (
         <View style={styles.container}>
             <Button
                 label="Save"
                 hint={form.firstError}
                 isDisabled={isDisabled}
-                onPress={() => form.submitForm(onSave)}
+                isBusy={form.isLocked}
+                onPress={saveFields}
             />
             {isDisabled && (
                 <Pressable

@@ -1,11 +1,11 @@
 /** The trail name input, with recent and matching trails to choose from. */
 
-import { useMemo, useState, type Ref } from 'react';
+import { useState, type Ref } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
 import type { ReportFormState } from '../../hooks';
-import { getTrailKey, MAX_TRAIL_NAME_LENGTH, suggestTrails, type TrailSummary } from '../../models';
-import { TextField } from '../common';
+import { getTrailKey, MAX_TRAIL_NAME_LENGTH, type TrailSummary } from '../../models';
+import { TrailNameInput } from '../common';
 import FormField from './FormField';
 import TrailSuggestions from './TrailSuggestions';
 
@@ -22,13 +22,18 @@ export default function TrailNameField({ form, trails, inputRef }: TrailNameFiel
     const error = form.getVisibleError('trailName');
     const counter = { length: form.lengths.trailName, maxLength: MAX_TRAIL_NAME_LENGTH };
 
-    // Selecting a suggestion keeps the query that produced it, so that the chips do not move.
-    const [selection, setSelection] = useState({ trailName: '', query: '' });
-    const query = trailName === selection.trailName ? selection.query : trailName;
-    const suggestions = useMemo(() => suggestTrails(trails, query), [trails, query]);
+    // Only typing narrows the suggestions, so that selecting one does not move the chips.
+    const [initialTrailKey] = useState(() => getTrailKey(trailName));
+    const [searchText, setSearchText] = useState(() =>
+        trails.some((trail) => trail.trailKey === initialTrailKey) ? '' : trailName,
+    );
+
+    function changeText(text: string): void {
+        setSearchText(text);
+        form.updateDraft({ trailName: text });
+    }
 
     function selectTrail(selectedName: string): void {
-        setSelection({ trailName: selectedName, query });
         form.updateDraft({ trailName: selectedName });
         Keyboard.dismiss();
     }
@@ -39,23 +44,22 @@ export default function TrailNameField({ form, trails, inputRef }: TrailNameFiel
             error={error}
             counter={counter.length >= MIN_LENGTH_FOR_COUNTER ? counter : undefined}
         >
-            <TextField
+            <TrailNameInput
                 ref={inputRef}
                 aria-label="Trail name"
-                icon="trail-sign-outline"
                 placeholder="Which trail?"
                 value={trailName}
                 hasError={error !== undefined}
-                onChangeText={(text) => form.updateDraft({ trailName: text })}
+                editable={!form.isLocked}
+                onChangeText={changeText}
                 onBlur={() => form.touchFields('trailName')}
-                autoCapitalize="words"
-                autoComplete="off"
-                autoCorrect={false}
-                enterKeyHint="done"
             />
             {trails.length > 0 && (
                 <TrailSuggestions
-                    suggestions={suggestions}
+                    trails={trails}
+                    searchText={searchText}
+                    initialTrailKey={initialTrailKey}
+                    isDisabled={form.isLocked}
                     selectedTrailKey={getTrailKey(trailName)}
                     onSelect={selectTrail}
                 />

@@ -1,63 +1,113 @@
-/** One row of known trails. It keeps its height when nothing matches. */
+/** Known trails in two rows, or one on a short screen. Typing never changes their height. */
 
-import { useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { TrailSummary } from '../../models';
-import { gap, palette, sizes } from '../../theme';
+import { useScreenSize } from '../../hooks';
+import { promoteTrail, suggestTrails, type TrailSummary } from '../../models';
+import { gap, palette, sizes, textStyles } from '../../theme';
+import { estimateTextWidth } from '../../utils';
 import { Chip, Icon, Typography } from '../common';
 
 interface TrailSuggestionsProps {
-    suggestions: TrailSummary[];
+    trails: readonly TrailSummary[];
+    searchText: string;
+    /** The trail that the field opened with, which is kept among the visible chips. */
+    initialTrailKey: string;
     selectedTrailKey: string;
+    isDisabled: boolean;
     onSelect: (trailName: string) => void;
 }
 
+function countChipsInRow(trails: TrailSummary[], rowWidth: number, fontSize: number): number {
+    let usedWidth = -gap.sm;
+    const overflowIndex = trails.findIndex(({ displayName }) => {
+        const chipWidth = estimateTextWidth(displayName, fontSize) + 2 * sizes.chipPadding;
+        usedWidth += gap.sm + Math.min(chipWidth, sizes.maxChipWidth);
+        return usedWidth > rowWidth;
+    });
+    return overflowIndex === -1 ? trails.length : overflowIndex;
+}
+
 export default function TrailSuggestions({
-    suggestions,
+    trails,
+    searchText,
+    initialTrailKey,
     selectedTrailKey,
+    isDisabled,
     onSelect,
 }: TrailSuggestionsProps) {
-    const scrollRef = useRef<ScrollView>(null);
+    const { contentWidth: rowWidth, isShort, fontScale } = useScreenSize();
+    const fontSize = textStyles.chip.fontSize * fontScale;
+    const lastVisibleIndex = isShort ? 1 : 4;
 
+    const orderedTrails = useMemo(
+        () => promoteTrail(trails, initialTrailKey, lastVisibleIndex),
+        [trails, initialTrailKey, lastVisibleIndex],
+    );
+    const suggestions = useMemo(
+        () => suggestTrails(orderedTrails, searchText),
+        [orderedTrails, searchText],
+    );
+    // The upper row holds what fits, and the lower one scrolls through the rest.
+    const hasTwoRows =
+        !isShort && countChipsInRow(orderedTrails, rowWidth, fontSize) < trails.length;
+    const upperCount = hasTwoRows ? countChipsInRow(suggestions, rowWidth, fontSize) : 0;
+
+    const scrollRef = useRef<ScrollView>(null);
     useEffect(() => {
         scrollRef.current?.scrollTo({ x: 0, animated: false });
     }, [suggestions]);
 
+    function renderChip({ trailKey, displayName }: TrailSummary): ReactElement {
+        return (
+            <Chip
+                key={trailKey}
+                label={displayName}
+                // A second line shows a long name whole, but larger text would not fit the chip.
+                maxLineCount={fontScale > 1 ? 1 : 2}
+                isSelected={trailKey === selectedTrailKey}
+                isDisabled={isDisabled}
+                onPress={() => onSelect(displayName)}
+                testID="trail-suggestion"
+            />
+        );
+    }
+
     return (
-        <ScrollView
-            ref={scrollRef}
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.row}
-            contentContainerStyle={styles.content}
-        >
-            {suggestions.map(({ trailKey, displayName }) => (
-                <Chip
-                    key={trailKey}
-                    label={displayName}
-                    isSelected={trailKey === selectedTrailKey}
-                    onPress={() => onSelect(displayName)}
-                    testID="trail-suggestion"
-                />
-            ))}
-            {suggestions.length === 0 && (
-                <>
-                    <Icon name="flag-outline" color={palette.textMuted} size={16} />
-                    <Typography variant="detail" color={palette.textMuted}>
-                        A new trail
-                    </Typography>
-                </>
+        <View style={[styles.rows, hasTwoRows && styles.twoRows]}>
+            {upperCount > 0 && (
+                <View style={styles.row}>{suggestions.slice(0, upperCount).map(renderChip)}</View>
             )}
-        </ScrollView>
+            <ScrollView
+                ref={scrollRef}
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                keyboardShouldPersistTaps="handled"
+                style={styles.scrollingRow}
+                contentContainerStyle={styles.row}
+            >
+                {suggestions.slice(upperCount).map(renderChip)}
+                {suggestions.length === 0 && (
+                    <>
+                        <Icon name="flag-outline" color={palette.textMuted} size={16} />
+                        <Typography variant="detail" color={palette.textMuted}>
+                            A new trail
+                        </Typography>
+                    </>
+                )}
+            </ScrollView>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
     // Extends to the screen's edges, so that a clipped chip signals scrolling.
-    row: { flexGrow: 0, marginTop: gap.sm, marginHorizontal: -gap.md },
-    content: {
+    rows: { gap: gap.sm, marginTop: gap.sm, marginHorizontal: -gap.md },
+    twoRows: { minHeight: 2 * sizes.minTouchTarget + gap.sm },
+    scrollingRow: { flexGrow: 0 },
+    row: {
+        flexDirection: 'row',
         alignItems: 'center',
         gap: gap.sm,
         minHeight: sizes.minTouchTarget,

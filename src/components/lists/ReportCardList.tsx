@@ -3,7 +3,6 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { Report, ReportList } from '../../models';
 import { gap, palette } from '../../theme';
@@ -15,7 +14,10 @@ import VirtualList from './VirtualList';
 
 interface ReportCardListProps extends Omit<ReportCardProps, 'report'> {
     reports: ReportList;
+    /** Reports whose deletion is being written. */
+    deletingIds: readonly string[];
     header: ReactElement | null;
+    footer: ReactElement | null;
 }
 
 function getReportId(report: Report): string {
@@ -24,8 +26,12 @@ function getReportId(report: Report): string {
 
 export default memo(function ReportCardList({
     reports,
+    deletingIds,
     header,
+    footer,
     today,
+    query,
+    isDateFirst,
     onOpen,
     onDelete,
 }: ReportCardListProps) {
@@ -45,10 +51,16 @@ export default memo(function ReportCardList({
                             {formatDate(report.date, 'month')}
                         </Typography>
                     )}
-                    <SwipeToDelete item={report} onDelete={onDelete}>
+                    <SwipeToDelete
+                        itemId={report.id}
+                        isDeleting={deletingIds.includes(report.id)}
+                        onDelete={onDelete}
+                    >
                         <ReportCard
                             report={report}
                             today={today}
+                            query={query}
+                            isDateFirst={isDateFirst}
                             onOpen={onOpen}
                             onDelete={onDelete}
                         />
@@ -56,20 +68,18 @@ export default memo(function ReportCardList({
                 </View>
             );
         },
-        [reports, today, onOpen, onDelete],
+        [reports, deletingIds, today, query, isDateFirst, onOpen, onDelete],
     );
 
     return (
-        // Placed here rather than in App, so that launch does not load the gesture library.
-        <GestureHandlerRootView>
-            <VirtualList
-                data={reports}
-                renderItem={renderReport}
-                keyExtractor={getReportId}
-                ListHeaderComponent={header}
-                testID="report-list"
-            />
-        </GestureHandlerRootView>
+        <VirtualList
+            data={reports}
+            renderItem={renderReport}
+            keyExtractor={getReportId}
+            ListHeaderComponent={header}
+            ListFooterComponent={footer}
+            testID="report-list"
+        />
     );
 });
 

@@ -12,57 +12,64 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { palette, radius, sizes } from '../../theme';
 import DeleteBackground from './DeleteBackground';
 
-const ACTIVATION_DISTANCE = 14;
+// An active pan cancels the row's press, so this is also how far a gloved tap may drift.
+const ACTIVATION_DISTANCE = 20;
 const DELETE_DISTANCE = 96;
+const OFF_SCREEN_OFFSET = -sizes.maxContentWidth;
 const SLIDE_TIMING = { duration: 140 };
 
 interface SwipeToDeleteProps {
-    item: { id: string };
-    /** The row slides back if this resolves to false. */
-    onDelete: (itemId: string) => Promise<boolean>;
+    itemId: string;
+    /** Keeps the row off screen and disabled while its deletion is being written. */
+    isDeleting: boolean;
+    /** Called on release. `delayMs` is the time that the row needs to slide out. */
+    onDelete: (itemId: string, delayMs: number) => void;
     children: ReactNode;
 }
 
-export default function SwipeToDelete({ item, onDelete, children }: SwipeToDeleteProps) {
+export default function SwipeToDelete({
+    itemId,
+    isDeleting,
+    onDelete,
+    children,
+}: SwipeToDeleteProps) {
     const offsetX = useSharedValue(0);
+    // The list can recycle this row in mid-gesture, so a pan acts only on the item that it began on.
+    const pannedItemId = useSharedValue<string | null>(null);
     // The background mounts on the first swipe, which keeps rows cheap to draw.
-    const [hasBeenSwiped, setHasBeenSwiped] = useState(false);
+    const [hasBeenPanned, setHasBeenPanned] = useState(false);
 
-    // The list recycles this component for other items, and Undo restores an item as a new object.
-    useLayoutEffect(() => offsetX.set(0), [item, offsetX]);
+    useLayoutEffect(() => {
+        offsetX.set(isDeleting ? withTiming(OFF_SCREEN_OFFSET, SLIDE_TIMING) : 0);
+    }, [itemId, isDeleting, offsetX]);
 
     const panGesture = useMemo(() => {
-        async function deleteItem(): Promise<void> {
-            const isDeleted = await onDelete(item.id);
-            if (!isDeleted) offsetX.set(withTiming(0, SLIDE_TIMING));
-        }
-
         return Gesture.Pan()
-            .activeOffsetX(-ACTIVATION_DISTANCE)
+            .withTestId(`swipe-${itemId}`)
+            .enabled(!isDeleting)
+            .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
             .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-            .onStart(() => scheduleOnRN(setHasBeenSwiped, true))
-            .onUpdate(({ translationX }) => offsetX.set(Math.min(translationX, 0)))
+            .onBegin(() => pannedItemId.set(itemId))
+            .onStart(() => scheduleOnRN(setHasBeenPanned, true))
+            .onUpdate(({ translationX }) => {
+                if (pannedItemId.get() === itemId) offsetX.set(Math.min(translationX, 0));
+            })
             .onEnd(({ translationX, translationY }, isReleased) => {
+                if (pannedItemId.get() !== itemId) return;
                 const isDeliberate =
                     -translationX > Math.max(DELETE_DISTANCE, Math.abs(translationY));
-                if (isReleased && isDeliberate) {
-                    offsetX.set(
-                        withTiming(-sizes.maxContentWidth, SLIDE_TIMING, () =>
-                            scheduleOnRN(deleteItem),
-                        ),
-                    );
-                } else {
-                    offsetX.set(withTiming(0, SLIDE_TIMING));
-                }
+                const shouldDelete = isReleased && isDeliberate;
+                offsetX.set(withTiming(shouldDelete ? OFF_SCREEN_OFFSET : 0, SLIDE_TIMING));
+                if (shouldDelete) scheduleOnRN(onDelete, itemId, SLIDE_TIMING.duration);
             });
-    }, [item, onDelete, offsetX]);
+    }, [itemId, isDeleting, onDelete, offsetX, pannedItemId]);
 
     const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
     return (
         <GestureDetector gesture={panGesture} touchAction="pan-y">
-            <View collapsable={false}>
-                {hasBeenSwiped && (
+            <View collapsable={false} style={isDeleting && styles.leaving}>
+                {(hasBeenPanned || isDeleting) && (
                     <DeleteBackground offsetX={offsetX} deleteDistance={DELETE_DISTANCE} />
                 )}
                 <Animated.View style={[styles.row, rowStyle]}>{children}</Animated.View>
@@ -72,6 +79,7 @@ export default function SwipeToDelete({ item, onDelete, children }: SwipeToDelet
 }
 
 const styles = StyleSheet.create({
+    leaving: { pointerEvents: 'none' },
     // Opaque, so that the background does not show through a pressed row.
     row: { borderRadius: radius.card, backgroundColor: palette.page },
 });

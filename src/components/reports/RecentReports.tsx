@@ -3,8 +3,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { ReportList } from '../../models';
-import { gap, palette } from '../../theme';
-import { Touchable, Typography } from '../common';
+import { gap } from '../../theme';
+import { TextButton, Typography } from '../common';
 import ReportCard, { type ReportCardProps } from './ReportCard';
 
 const RECENT_REPORT_COUNT = 3;
@@ -21,11 +21,7 @@ export default function RecentReports({ reports, onSeeAll, ...cardProps }: Recen
                 <Typography variant="label" role="heading" style={styles.heading}>
                     Recent reports
                 </Typography>
-                <Touchable onPress={onSeeAll} style={styles.link}>
-                    <Typography variant="label" color={palette.accentText}>
-                        See all
-                    </Typography>
-                </Touchable>
+                <TextButton label="See all" onPress={onSeeAll} />
             </View>
             <View style={styles.cards}>
                 {reports.slice(0, RECENT_REPORT_COUNT).map((report) => (
@@ -37,8 +33,7 @@ export default function RecentReports({ reports, onSeeAll, ...cardProps }: Recen
 }
 
 const styles = StyleSheet.create({
-    header: { flexDirection: 'row', alignItems: 'center', marginTop: gap.xs },
+    header: { flexDirection: 'row', alignItems: 'center', gap: gap.md, marginTop: gap.xs },
     heading: { flex: 1 },
-    link: { justifyContent: 'center', paddingLeft: gap.md },
     cards: { gap: gap.sm },
 });

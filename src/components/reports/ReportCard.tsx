@@ -3,37 +3,50 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTapHandlers } from '../../hooks';
-import { CONDITION_STYLES, type Report } from '../../models';
+import { useRowPress } from '../../hooks';
+import { CONDITION_STYLES, splitAtMatches, type Report, type SearchQuery } from '../../models';
 import { gap, palette, sizes, surfaces } from '../../theme';
 import { formatRelativeDate, type CalendarDate } from '../../utils';
 import { Touchable, Typography } from '../common';
 import ConditionBadge from './ConditionBadge';
+import HighlightedText from './HighlightedText';
+import NotePreview from './NotePreview';
 
-const BLANK_LINES = /\n\s*\n/g;
+const EMPTY_QUERY: SearchQuery = { words: [], isLiteral: false };
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
 export interface ReportCardProps {
     report: Report;
     today: CalendarDate;
+    /** Its matches are emphasised. */
+    query?: SearchQuery;
+    /** In a trail's history, the date leads and the name goes beneath it. */
+    isDateFirst?: boolean;
     onOpen: (reportId: string) => void;
-    /** Resolves to false if the report could not be deleted. */
-    onDelete: (reportId: string) => Promise<boolean>;
+    onDelete: (reportId: string, delayMs?: number) => void;
 }
 
-export default memo(function ReportCard({ report, today, onOpen, onDelete }: ReportCardProps) {
-    const tapHandlers = useTapHandlers(() => onOpen(report.id));
+export default memo(function ReportCard({
+    report,
+    today,
+    query = EMPTY_QUERY,
+    isDateFirst,
+    onOpen,
+    onDelete,
+}: ReportCardProps) {
+    const pressHandlers = useRowPress(report.id, onOpen);
     const { label, color } = CONDITION_STYLES[report.condition];
     const dateText = formatRelativeDate(report.date, today, 'weekday');
+    const name = <HighlightedText segments={splitAtMatches(report.trailName, query)} />;
 
     return (
         <Touchable
-            {...tapHandlers}
+            {...pressHandlers}
             aria-label={[report.trailName, label, dateText, report.note].filter(Boolean).join(', ')}
             accessibilityHint="Opens the report for editing"
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={({ nativeEvent }) => {
-                if (nativeEvent.actionName === 'delete') void onDelete(report.id);
+                if (nativeEvent.actionName === 'delete') onDelete(report.id);
             }}
             testID="report-card"
             style={styles.card}
@@ -42,18 +55,14 @@ export default memo(function ReportCard({ report, today, onOpen, onDelete }: Rep
             <View style={styles.body}>
                 <View style={styles.summary}>
                     <View style={styles.title}>
-                        <Typography variant="subhead">{report.trailName}</Typography>
+                        <Typography variant="subhead">{isDateFirst ? dateText : name}</Typography>
                         <Typography variant="caption" color={palette.textMuted}>
-                            {dateText}
+                            {isDateFirst ? name : dateText}
                         </Typography>
                     </View>
                     <ConditionBadge condition={report.condition} />
                 </View>
-                {report.note !== null && (
-                    <Typography variant="detail" color={palette.textBody} numberOfLines={2}>
-                        {report.note.replace(BLANK_LINES, '\n')}
-                    </Typography>
-                )}
+                {report.note !== null && <NotePreview note={report.note} query={query} />}
             </View>
         </Touchable>
     );

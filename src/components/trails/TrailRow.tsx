@@ -3,9 +3,15 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CONDITION_STYLES, type TrailSummary } from '../../models';
+import { useRowPress, useScreenSize } from '../../hooks';
+import { CONDITION_STYLES, getCurrentNote, type TrailSummary } from '../../models';
 import { gap, palette, sizes, surfaces } from '../../theme';
-import { formatCount, formatRelativeDate, type CalendarDate } from '../../utils';
+import {
+    collapseWhitespace,
+    formatCount,
+    formatRelativeDate,
+    type CalendarDate,
+} from '../../utils';
 import { Icon, Touchable, Typography } from '../common';
 import { ConditionBadge } from '../reports';
 
@@ -16,35 +22,49 @@ interface TrailRowProps {
 }
 
 export default memo(function TrailRow({ trail, today, onOpen }: TrailRowProps) {
+    const pressHandlers = useRowPress(trail.trailKey, onOpen);
+    // On a narrow screen, the condition, date and count need the whole line.
+    const { isNarrow } = useScreenSize();
     const { label, color } = CONDITION_STYLES[trail.lastCondition];
     const dateText = formatRelativeDate(trail.lastDate, today, 'short');
     const countText = formatCount(trail.count, 'report');
+    const summary = `${trail.displayName}, ${countText}, latest: ${label}, ${dateText}`;
+
+    const note = getCurrentNote(trail);
+    const noteDatePrefix =
+        note && note.date !== trail.lastDate
+            ? `${formatRelativeDate(note.date, today, 'short')} · `
+            : '';
 
     return (
         <Touchable
-            aria-label={`${trail.displayName}, ${countText}, latest: ${label}, ${dateText}`}
-            onPress={() => onOpen(trail.trailKey)}
+            {...pressHandlers}
+            aria-label={note ? `${summary}. Note: ${noteDatePrefix}${note.text}` : summary}
             testID="trail-row"
             style={styles.row}
         >
             <View style={[styles.stripe, { backgroundColor: color }]} />
             <View style={styles.body}>
+                <Typography variant="subhead">{trail.displayName}</Typography>
                 <View style={styles.line}>
-                    <Typography variant="subhead" style={styles.name}>
-                        {trail.displayName}
+                    <ConditionBadge condition={trail.lastCondition} isPlain={isNarrow} />
+                    <Typography variant="caption" color={palette.textBody} style={styles.date}>
+                        {dateText}
                     </Typography>
                     <Typography variant="caption" color={palette.textMuted}>
                         {countText}
                     </Typography>
                 </View>
-                <View style={styles.line}>
-                    <ConditionBadge condition={trail.lastCondition} />
-                    <Typography variant="caption" color={palette.textMuted}>
-                        {dateText}
+                {note && (
+                    <Typography variant="detail" color={palette.textBody} numberOfLines={1}>
+                        <Typography variant="detail" color={palette.textMuted}>
+                            {noteDatePrefix}
+                        </Typography>
+                        {collapseWhitespace(note.text)}
                     </Typography>
-                </View>
+                )}
             </View>
-            <Icon name="chevron-forward" color={palette.textMuted} size={18} />
+            {!isNarrow && <Icon name="chevron-forward" color={palette.textMuted} size={18} />}
         </Touchable>
     );
 });
@@ -75,5 +95,5 @@ const styles = StyleSheet.create({
         columnGap: gap.sm,
         rowGap: gap.xs,
     },
-    name: { flexGrow: 1, maxWidth: '100%' },
+    date: { flexGrow: 1 },
 });

@@ -1,0 +1,41 @@
+/** The known trails that the form offers. */
+
+import type { ReportList } from './reportList';
+import { isWordStartInName, parseQuery } from './search';
+import { searchTrails, summarizeTrails, type TrailSummary } from './trail';
+
+const MAX_SUGGESTION_COUNT = 8;
+
+/** Moves the trail with `trailKey` forward to `maxIndex`, if it is further back. */
+export function promoteTrail(
+    trails: readonly TrailSummary[],
+    trailKey: string,
+    maxIndex: number,
+): TrailSummary[] {
+    const result = [...trails];
+    const index = trails.findIndex((trail) => trail.trailKey === trailKey);
+    if (index > maxIndex) result.splice(maxIndex, 0, ...result.splice(index, 1));
+    return result;
+}
+
+/** Returns the trail that was logged last, then the others by the date of their latest report. */
+export function getRecentTrails(reports: ReportList): TrailSummary[] {
+    if (reports.length === 0) return [];
+    const lastLoggedReport = reports.reduce((latest, report) =>
+        report.createdAt > latest.createdAt ? report : latest,
+    );
+    return promoteTrail(summarizeTrails(reports), lastLoggedReport.trailKey, 0);
+}
+
+/** Returns trails that match `searchText`: word starts first, otherwise in the order of `trails`. */
+export function suggestTrails(trails: readonly TrailSummary[], searchText: string): TrailSummary[] {
+    const { words } = parseQuery(searchText);
+    const wordStartMatches: TrailSummary[] = [];
+    const otherMatches: TrailSummary[] = [];
+    for (const trail of searchTrails(trails, searchText)) {
+        const hasWordStarts = words.every((word) => isWordStartInName(trail.displayName, word));
+        (hasWordStarts ? wordStartMatches : otherMatches).push(trail);
+        if (wordStartMatches.length === MAX_SUGGESTION_COUNT) break;
+    }
+    return [...wordStartMatches, ...otherMatches].slice(0, MAX_SUGGESTION_COUNT);
+}
