@@ -1,5 +1,7 @@
-// `form` and `lists` are imported by path, so that launch does not load them or their libraries.
 export * from './backup';
 export * from './cairn';
 export * from './common';
+export * from './form';
+export * from './lists';
 export * from './reports';
+export * from './trails';

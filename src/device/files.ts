@@ -39,8 +39,13 @@ export async function saveFile(fileName: string, text: string): Promise<boolean>
     return true;
 }
 
+async function readText(file: File): Promise<string> {
+    // On iOS, `text` rejects a whole file for one invalid byte, as in a backup that was cut short.
+    return Platform.OS === 'ios' ? new TextDecoder().decode(await file.bytes()) : file.text();
+}
+
 export async function pickFile(): Promise<PickedFile | null> {
     // Filtering by 'application/json' greys the file out on some Android phones.
     const { result } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
-    return result;
+    return result && { size: result.size, text: () => readText(result) };
 }

@@ -1,12 +1,15 @@
 /** Fills the search index in small batches, so that the first search does not have to. */
 
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { indexReports, type ReportList } from '../models';
 
 const BATCH_SIZE = 400;
 
-export function useSearchIndexing(reports: ReportList, isEnabled: boolean): void {
+/** Returns a function that starts the indexing. */
+export function useSearchIndexing(reports: ReportList): () => void {
+    const [isEnabled, setIsEnabled] = useState(false);
+
     useEffect(() => {
         if (!isEnabled) return;
         let timer = setTimeout(() => indexBatch(0));
@@ -19,4 +22,6 @@ export function useSearchIndexing(reports: ReportList, isEnabled: boolean): void
 
         return () => clearTimeout(timer);
     }, [reports, isEnabled]);
+
+    return () => setIsEnabled(true);
 }

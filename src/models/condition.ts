@@ -4,6 +4,10 @@ export const CONDITIONS = ['clear', 'muddy', 'icy', 'overgrown', 'snowy'] as con
 
 export type Condition = (typeof CONDITIONS)[number];
 
+export function isCondition(value: unknown): value is Condition {
+    return (CONDITIONS as readonly unknown[]).includes(value);
+}
+
 export type Texture = 'none' | 'dots' | 'hatch' | 'wave' | 'flakes';
 
 interface ConditionStyle {

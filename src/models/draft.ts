@@ -42,7 +42,7 @@ export function createDraft({ trailName, date, condition, note }: ReportFields):
     return { trailName, date, condition, note: note ?? '' };
 }
 
-export function areDraftsIdentical(first: ReportDraft, second: ReportDraft): boolean {
+export function areDraftsEqual(first: ReportDraft, second: ReportDraft): boolean {
     return (Object.keys(first) as DraftField[]).every((field) => first[field] === second[field]);
 }
 
@@ -51,8 +51,8 @@ function cleanDraft(draft: ReportDraft): ReportDraft {
 }
 
 /** True if both would be saved as the same report. */
-export function areDraftsEqual(first: ReportDraft, second: ReportDraft): boolean {
-    return areDraftsIdentical(cleanDraft(first), cleanDraft(second));
+export function areCleanedDraftsEqual(first: ReportDraft, second: ReportDraft): boolean {
+    return areDraftsEqual(cleanDraft(first), cleanDraft(second));
 }
 
 function getLengthError(length: number, maxLength: number): string | undefined {

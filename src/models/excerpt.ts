@@ -3,8 +3,8 @@
 import { foldText, splitGraphemes } from '../utils';
 import type { TextSegment } from './highlight';
 
-// The share of the available length that may go to the text before and between the matches.
-const CONTEXT_RATIO = 0.6;
+// The share of the available length that is kept for the text after the last match.
+const TAIL_RATIO = 0.35;
 
 /** Returns at most the first `length` graphemes, without a partial word if there is a space. */
 function takeStart(text: string, length: number): string {
@@ -19,8 +19,13 @@ function takeEnd(text: string, length: number): string {
         .replace(/^\S* /, '');
 }
 
-function sumLengths(segments: TextSegment[]): number {
-    return segments.reduce((sum, segment) => sum + segment.text.length, 0);
+/** Counts at most `maxGapLength` for each unmatched segment. */
+function sumLengths(segments: TextSegment[], maxGapLength = Infinity): number {
+    return segments.reduce(
+        (sum, { text, isMatch }) =>
+            sum + (isMatch ? text.length : Math.min(text.length, maxGapLength)),
+        0,
+    );
 }
 
 /** Elides unmatched text until the first match of every word lies within `maxLength`. */
@@ -30,9 +35,10 @@ export function createExcerpt(segments: TextSegment[], maxLength: number): TextS
     const head = segments.slice(0, lastIndex + 1);
     if (sumLengths(head) <= maxLength) return segments;
 
-    const matches = head.filter((segment) => segment.isMatch);
-    const contextLength = Math.max(maxLength * CONTEXT_RATIO - sumLengths(matches), 0);
-    const gapLength = Math.floor(contextLength / (head.length - matches.length));
+    // Only the longest gaps are shortened, and only as far as needed.
+    const tailLength = Math.min(sumLengths(segments.slice(head.length)), maxLength * TAIL_RATIO);
+    let gapLength = Math.floor(maxLength);
+    while (gapLength > 0 && sumLengths(head, gapLength) + tailLength > maxLength) gapLength -= 1;
     const halfLength = Math.floor(gapLength / 2);
     return segments.map(({ text, isMatch }, index) => {
         if (isMatch || index > lastIndex || text.length <= gapLength + 1) return { text, isMatch };

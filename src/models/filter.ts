@@ -4,7 +4,7 @@ import { getMonthIndex, MONTH_NAMES } from '../utils';
 import { CONDITIONS, type Condition } from './condition';
 import type { Report } from './report';
 import type { ReportList } from './reportList';
-import { createReportMatcher, parseQuery } from './search';
+import { parseQuery, searchReports } from './search';
 
 /** The parts combine with AND. */
 export interface ReportFilter {
@@ -24,14 +24,13 @@ export const EMPTY_FILTER: ReportFilter = {
 
 export function filterReports(reports: ReportList, filter: Partial<ReportFilter>): ReportList {
     const { trailKey, monthIndex, condition, text } = { ...EMPTY_FILTER, ...filter };
-    const query = parseQuery(text);
     let matches = reports;
     if (trailKey !== null) matches = matches.filter((report) => report.trailKey === trailKey);
     if (condition !== null) matches = matches.filter((report) => report.condition === condition);
     if (monthIndex !== null) {
         matches = matches.filter((report) => getMonthIndex(report.date) === monthIndex);
     }
-    return query.words.length > 0 ? matches.filter(createReportMatcher(query)) : matches;
+    return searchReports(matches, text);
 }
 
 /** Clears each part of `filter` that hides `report`. */

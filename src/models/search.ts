@@ -20,28 +20,25 @@ export function parseQuery(searchText: string): SearchQuery {
     return { words: [...new Set(isLiteral ? foldedText.split(' ') : words)], isLiteral };
 }
 
-/** For "Blue Bell Gap", `suffixes` is "bluebellgap", "bellgap" and "gap". */
 const indexName = memoize((trailName: string) => {
     const foldedText = foldText(trailName);
     const words = splitWords(foldedText);
     return {
-        foldedText,
-        text: removePunctuation(foldedText),
-        suffixes: words.map((_, index) => words.slice(index).join('')),
+        /** With and without its punctuation. */
+        text: [foldedText, removePunctuation(foldedText)].join('\n'),
+        /** For "Blue Bell Gap", this is " bluebellgap bellgap gap". */
+        suffixes: words.map((_, index) => ` ${words.slice(index).join('')}`).join(''),
     };
 });
 
 export function isWordStartInName(trailName: string, word: string): boolean {
-    return indexName(trailName).suffixes.some((suffix) => suffix.startsWith(word));
+    return indexName(trailName).suffixes.includes(` ${word}`);
 }
 
-/** A match spans spaces only from a word start: "bluebell" is in Blue Bell, "berg" not in Ober Grat. */
-export function getWordsMissingFromName(trailName: string, query: SearchQuery): string[] {
-    const { foldedText, text } = indexName(trailName);
-    const searchedText = query.isLiteral ? foldedText : text;
-    return query.words.filter(
-        (word) => !searchedText.includes(word) && !isWordStartInName(trailName, word),
-    );
+/** Only a word start spans spaces: "bluebell" is in Blue Bell, but "berg" is not in Ober Grat. */
+export function isInName(trailName: string, word: string): boolean {
+    const { text, suffixes } = indexName(trailName);
+    return text.includes(word) || suffixes.includes(` ${word}`);
 }
 
 /** Each note, folded and without punctuation. Reports are immutable, so no entry goes stale. */
@@ -53,7 +50,7 @@ function indexNote(report: Report): string {
     return text;
 }
 
-/** Optional: a matcher indexes any report that it finds missing. */
+/** Optional: `searchReports` indexes any report that it finds missing. */
 export function indexReports(reports: ReportList): void {
     for (const report of reports) {
         indexName(report.trailName);
@@ -61,15 +58,24 @@ export function indexReports(reports: ReportList): void {
     }
 }
 
-export function createReportMatcher(query: SearchQuery): (report: Report) => boolean {
-    const getWordsForNote = memoize((trailName) => getWordsMissingFromName(trailName, query));
-    return (report) => {
-        const words = getWordsForNote(report.trailName);
-        if (words.length === 0) return true;
-        if (report.note === null) return false;
-        const text = query.isLiteral
+function filterByWord(reports: ReportList, word: string, isLiteral: boolean): ReportList {
+    // Names repeat, so each is examined once.
+    const resultsByName = new Map<string, boolean>();
+    return reports.filter((report) => {
+        let isNameMatch = resultsByName.get(report.trailName);
+        if (isNameMatch === undefined) {
+            isNameMatch = isInName(report.trailName, word);
+            resultsByName.set(report.trailName, isNameMatch);
+        }
+        if (isNameMatch || report.note === null) return isNameMatch;
+        const noteText = isLiteral
             ? foldText(report.note)
             : (noteIndex.get(report) ?? indexNote(report));
-        return words.every((word) => text.includes(word));
-    };
+        return noteText.includes(word);
+    });
+}
+
+export function searchReports(reports: ReportList, searchText: string): ReportList {
+    const { words, isLiteral } = parseQuery(searchText);
+    return words.reduce((matches, word) => filterByWord(matches, word, isLiteral), reports);
 }

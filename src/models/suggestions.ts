@@ -6,16 +6,14 @@ import { searchTrails, summarizeTrails, type TrailSummary } from './trail';
 
 const MAX_SUGGESTION_COUNT = 8;
 
-/** Moves the trail with `trailKey` forward to `maxIndex`, if it is further back. */
-export function promoteTrail(
+export function moveTrailToFront(
     trails: readonly TrailSummary[],
     trailKey: string,
-    maxIndex: number,
 ): TrailSummary[] {
-    const result = [...trails];
-    const index = trails.findIndex((trail) => trail.trailKey === trailKey);
-    if (index > maxIndex) result.splice(maxIndex, 0, ...result.splice(index, 1));
-    return result;
+    return [
+        ...trails.filter((trail) => trail.trailKey === trailKey),
+        ...trails.filter((trail) => trail.trailKey !== trailKey),
+    ];
 }
 
 /** Returns the trail that was logged last, then the others by the date of their latest report. */
@@ -24,7 +22,7 @@ export function getRecentTrails(reports: ReportList): TrailSummary[] {
     const lastLoggedReport = reports.reduce((latest, report) =>
         report.createdAt > latest.createdAt ? report : latest,
     );
-    return promoteTrail(summarizeTrails(reports), lastLoggedReport.trailKey, 0);
+    return moveTrailToFront(summarizeTrails(reports), lastLoggedReport.trailKey);
 }
 
 /** Returns trails that match `searchText`: word starts first, otherwise in the order of `trails`. */

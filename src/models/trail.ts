@@ -5,7 +5,7 @@ import memoize from '@emotion/memoize';
 import { addCalendarDays, compareText, createSortKey, type CalendarDate } from '../utils';
 import type { Condition } from './condition';
 import type { ReportList } from './reportList';
-import { getWordsMissingFromName, parseQuery } from './search';
+import { isInName, parseQuery } from './search';
 
 const MAX_NOTE_AGE_DAYS = 30;
 
@@ -64,9 +64,8 @@ export function searchTrails(
     trails: readonly TrailSummary[],
     searchText: string,
 ): readonly TrailSummary[] {
-    const query = parseQuery(searchText);
-    if (query.words.length === 0) return trails;
-    return trails.filter((trail) => getWordsMissingFromName(trail.displayName, query).length === 0);
+    const { words } = parseQuery(searchText);
+    return trails.filter((trail) => words.every((word) => isInName(trail.displayName, word)));
 }
 
 /** Returns the newest note, unless it is too much older than the latest report to describe it. */

@@ -6,11 +6,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import {
     DashboardScreen,
-    loadAddReportScreen,
-    loadBackupScreen,
-    loadEditReportScreen,
-    loadReportsScreen,
-    loadTrailsScreen,
+    AddReportScreen,
+    BackupScreen,
+    EditReportScreen,
+    ReportsScreen,
+    TrailsScreen,
 } from '../screens';
 import { palette } from '../theme';
 import type { StackRoutes, TabRoutes } from './routes';
@@ -33,9 +33,9 @@ function TabNavigator() {
             screenOptions={{ headerShown: false }}
         >
             <Tabs.Screen name="Dashboard" component={DashboardScreen} />
-            <Tabs.Screen name="AddReport" getComponent={loadAddReportScreen} />
-            <Tabs.Screen name="Reports" getComponent={loadReportsScreen} />
-            <Tabs.Screen name="Trails" getComponent={loadTrailsScreen} />
+            <Tabs.Screen name="AddReport" component={AddReportScreen} />
+            <Tabs.Screen name="Reports" component={ReportsScreen} />
+            <Tabs.Screen name="Trails" component={TrailsScreen} />
         </Tabs.Navigator>
     );
 }
@@ -47,10 +47,10 @@ export default function RootNavigator() {
                 <Stack.Screen name="Tabs" component={TabNavigator} />
                 <Stack.Screen
                     name="EditReport"
-                    getComponent={loadEditReportScreen}
+                    component={EditReportScreen}
                     getId={({ params }) => params.reportId}
                 />
-                <Stack.Screen name="Backup" getComponent={loadBackupScreen} />
+                <Stack.Screen name="Backup" component={BackupScreen} />
             </Stack.Navigator>
         </NavigationContainer>
     );

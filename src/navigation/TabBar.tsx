@@ -66,7 +66,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
                                 variant="footnote"
                                 color={color}
                                 numberOfLines={1}
-                                maxFontSizeMultiplier={maxFontScales.tabBar}
+                                maxFontSizeMultiplier={maxFontScales.crowded}
                             >
                                 {label}
                             </Typography>

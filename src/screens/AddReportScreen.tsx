@@ -4,8 +4,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
-import { ScreenLayout } from '../components';
-import { ReportForm, SaveButton } from '../components/form';
+import { ReportForm, SaveButton, ScreenLayout } from '../components';
 import {
     useFocusedJournal,
     useJournal,
@@ -15,8 +14,8 @@ import {
     useWriteStatus,
 } from '../hooks';
 import {
+    areCleanedDraftsEqual,
     areDraftsEqual,
-    areDraftsIdentical,
     createBlankDraft,
     getRecentTrails,
     type ReportFields,
@@ -45,7 +44,7 @@ function DraftForm() {
         draft: draft ?? blankDraft,
         today,
         isLocked,
-        onChange: (values) => setDraft(areDraftsIdentical(values, blankDraft) ? null : values),
+        onChange: (values) => setDraft(areDraftsEqual(values, blankDraft) ? null : values),
     });
 
     const trailNameRef = useRef<TextInput>(null);
@@ -56,10 +55,13 @@ function DraftForm() {
     const handleScreenBlur = useEffectEvent(() => {
         hasLeftSinceSave.current = true;
         Keyboard.dismiss();
-        if (isLocked || !areDraftsEqual(form.draft, blankDraft)) return;
-        setDraft(null);
-        prefillTrailName('');
-        form.resetTouchedFields();
+        const isUnchanged = areCleanedDraftsEqual(form.draft, blankDraft);
+        // The prefilled name lasts only as long as a draft that began with it.
+        if (isUnchanged || isLocked) prefillTrailName('');
+        if (isUnchanged) {
+            setDraft(null);
+            form.resetTouchedFields();
+        }
     });
     const isFocused = useIsFocused();
     useEffect(() => {

@@ -10,11 +10,13 @@ import type { BackupProblem, RestorePreview } from '../stores';
 import JournalNotices from './JournalNotices';
 import { useFailureMessage } from './useFailureMessage';
 
+type TaskResult = BackupProblem | RestorePreview | null;
+
 const PROBLEMS: Record<BackupProblem, { title: string; description: string }> = {
     notSaved: {
         title: 'The backup wasn’t saved',
         description:
-            'The file couldn’t be written in full. Free some space or choose another folder, then try again.',
+            'The file couldn’t be written. Free some space or choose another folder. If no folders were offered, close Cairnbook completely and reopen it.',
     },
     journalTooLarge: {
         title: 'The backup wasn’t saved',
@@ -26,7 +28,7 @@ const PROBLEMS: Record<BackupProblem, { title: string; description: string }> = 
     },
     tooLarge: {
         title: 'That file is too large',
-        description: 'It’s over 50 MB, which is more than a Cairnbook backup can be.',
+        description: 'A Cairnbook backup is never over 50 MB.',
     },
     notBackup: {
         title: 'This isn’t a Cairnbook backup',
@@ -50,17 +52,18 @@ export default function BackupScreen({ navigation }: StackScreenProps<'Backup'>)
     const failureMessage = useFailureMessage();
     const today = useToday();
 
-    const [pendingAction, setPendingAction] = useState<'saveBackup' | 'previewRestore' | null>(
-        null,
-    );
-    const [result, setResult] = useState<BackupProblem | RestorePreview | null>(null);
+    const [pendingTask, setPendingTask] = useState<'saving' | 'reading' | null>(null);
+    const [result, setResult] = useState<TaskResult>(null);
     // Leaving would hide a failure to save.
-    usePreventRemove(pendingAction === 'saveBackup', () => undefined);
+    usePreventRemove(pendingTask === 'saving', () => undefined);
 
-    async function runAction(actionName: 'saveBackup' | 'previewRestore'): Promise<void> {
-        if (pendingAction) return;
-        setPendingAction(actionName);
-        setResult(await actions[actionName]().finally(() => setPendingAction(null)));
+    async function runTask(
+        name: 'saving' | 'reading',
+        task: () => Promise<TaskResult>,
+    ): Promise<void> {
+        if (pendingTask) return;
+        setPendingTask(name);
+        setResult(await task().finally(() => setPendingTask(null)));
     }
 
     function closeDialog(): void {
@@ -78,15 +81,15 @@ export default function BackupScreen({ navigation }: StackScreenProps<'Backup'>)
                         label="Restore from a file"
                         icon="folder-open-outline"
                         variant={reports.length > 0 ? 'secondary' : 'primary'}
-                        isBusy={pendingAction === 'previewRestore'}
-                        onPress={() => runAction('previewRestore')}
+                        isBusy={pendingTask === 'reading'}
+                        onPress={() => runTask('reading', actions.previewRestore)}
                     />
                     <Button
                         label="Save a backup"
                         icon="download-outline"
                         isDisabled={reports.length === 0}
-                        isBusy={pendingAction === 'saveBackup'}
-                        onPress={() => runAction('saveBackup')}
+                        isBusy={pendingTask === 'saving'}
+                        onPress={() => runTask('saving', actions.saveBackup)}
                     />
                 </>
             }

@@ -3,8 +3,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Dialog, EmptyState, ScreenLayout } from '../components';
-import { ReportForm, SaveButton } from '../components/form';
+import { Button, Dialog, EmptyState, ReportForm, SaveButton, ScreenLayout } from '../components';
 import {
     useJournal,
     useJournalActions,
@@ -14,7 +13,7 @@ import {
     useWriteStatus,
 } from '../hooks';
 import {
-    areDraftsEqual,
+    areCleanedDraftsEqual,
     createBlankDraft,
     createDraft,
     findReport,
@@ -45,7 +44,7 @@ export default function EditReportScreen({ navigation, route }: StackScreenProps
         onChange: setDraft,
     });
     const leaveConfirmation = useLeaveConfirmation(
-        isEditable && report !== undefined && !areDraftsEqual(draft, initialDraft),
+        isEditable && report !== undefined && !areCleanedDraftsEqual(draft, initialDraft),
         status === 'pending',
     );
 

@@ -2,23 +2,17 @@
 
 import { useMemo } from 'react';
 
-import { Button, EmptyState } from '../components';
-import { NoMatches } from '../components/lists';
+import { Button, EmptyState, NoMatches } from '../components';
 import { useJournalActions } from '../hooks';
-import { filterReports, type ReportList } from '../models';
+import { filterReports, findFilterOffer, type ReportList } from '../models';
 import { formatCount, isBlank } from '../utils';
 
 interface NoReportMatchesProps {
     allReports: ReportList;
     searchText: string;
-    hasFilterOffer: boolean;
 }
 
-export default function NoReportMatches({
-    allReports,
-    searchText,
-    hasFilterOffer,
-}: NoReportMatchesProps) {
+export default function NoReportMatches({ allReports, searchText }: NoReportMatchesProps) {
     const { updateFilter, resetReportsView } = useJournalActions();
     const hiddenCount = useMemo(
         () => filterReports(allReports, { text: searchText }).length,
@@ -34,10 +28,12 @@ export default function NoReportMatches({
         );
     }
 
-    function describeCause(): string | undefined {
+    function describeCause(): string {
         if (hiddenCount > 0)
             return `A filter is hiding ${formatCount(hiddenCount, 'matching report')}.`;
-        return hasFilterOffer ? 'Search looks in trail names and notes.' : undefined;
+        return findFilterOffer(searchText)
+            ? 'Search looks in trail names and notes.'
+            : 'Check the spelling, or try fewer words.';
     }
 
     return (

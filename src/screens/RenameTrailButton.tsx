@@ -2,8 +2,7 @@
 
 import { useState } from 'react';
 
-import { IconButton } from '../components';
-import { RenameTrailDialog } from '../components/trails';
+import { IconButton, RenameTrailDialog } from '../components';
 import { useJournalActions } from '../hooks';
 import { summarizeTrails, type ReportList, type TrailSummary } from '../models';
 import { palette } from '../theme';
@@ -17,9 +16,17 @@ interface RenameTrailButtonProps {
 export default function RenameTrailButton({ allReports, trailKey }: RenameTrailButtonProps) {
     const { renameTrail } = useJournalActions();
     const failureMessage = useFailureMessage();
-    // As they were when the dialog opened, so that a half-finished rename does not read as a merge.
-    const [trails, setTrails] = useState<TrailSummary[] | null>(null);
-    const trail = trails?.find((candidate) => candidate.trailKey === trailKey);
+    // As they were when the dialog opened, because a rename that fails part-way changes both.
+    const [snapshot, setSnapshot] = useState<{
+        trail: TrailSummary;
+        allTrails: TrailSummary[];
+    } | null>(null);
+
+    function openDialog(): void {
+        const allTrails = summarizeTrails(allReports);
+        const trail = allTrails.find((candidate) => candidate.trailKey === trailKey);
+        if (trail) setSnapshot({ trail, allTrails });
+    }
 
     return (
         <>
@@ -27,15 +34,15 @@ export default function RenameTrailButton({ allReports, trailKey }: RenameTrailB
                 icon="pencil"
                 label="Rename trail"
                 color={palette.textBody}
-                onPress={() => setTrails(summarizeTrails(allReports))}
+                onPress={openDialog}
             />
-            {trails && trail && (
+            {snapshot && (
                 <RenameTrailDialog
-                    trail={trail}
-                    allTrails={trails}
+                    {...snapshot}
+
                     failureMessage={failureMessage}
                     onRename={renameTrail}
-                    onClose={() => setTrails(null)}
+                    onClose={() => setSnapshot(null)}
                 />
             )}
         </>

@@ -2,10 +2,16 @@
 
 import { useCallback, useMemo } from 'react';
 
-import { EmptyState, ScreenLayout } from '../components';
-import { FilterChips, FilterOfferChip, ReportCardList, SearchField } from '../components/lists';
-import { YearStrip } from '../components/trails';
-import { useFocusedJournal, useJournalActions, useToday } from '../hooks';
+import {
+    EmptyState,
+    FilterChips,
+    FilterOfferChip,
+    ReportCardList,
+    ScreenLayout,
+    SearchField,
+    YearStrip,
+} from '../components';
+import { useFocusedJournal, useJournalActions, useSearchIndexing, useToday } from '../hooks';
 import { formatSubsetCount } from '../utils';
 import JournalNotices from './JournalNotices';
 import LogReportButton from './LogReportButton';
@@ -27,6 +33,7 @@ export default function ReportsScreen() {
         reports,
         filter,
     );
+    const startIndexing = useSearchIndexing(trailReports);
     const { trailKey, monthIndex } = filter;
     const trailName = trailKey === null ? undefined : trailReports.at(0)?.trailName;
 
@@ -63,13 +70,7 @@ export default function ReportsScreen() {
         );
     }
 
-    const noMatches = (
-        <NoReportMatches
-            allReports={reports}
-            searchText={searchText}
-            hasFilterOffer={offered !== null}
-        />
-    );
+    const noMatches = <NoReportMatches allReports={reports} searchText={searchText} />;
     // The tiles stay when a month has no matches. If nothing else narrows the list, they say why.
     const hasSelectedTile = yearStrip !== null && monthIndex !== null;
     const isNarrowedFurther = query.words.length > 0 || filter.condition !== null;
@@ -85,6 +86,7 @@ export default function ReportsScreen() {
                 label="Search reports"
                 placeholder="Search trails and notes"
                 value={filter.text}
+                onFocus={startIndexing}
                 onChangeText={(text) => updateFilter({ text })}
             />
             <FilterChips

@@ -2,9 +2,14 @@
 
 import { useCallback, useMemo } from 'react';
 
-import { EmptyState, ScreenLayout } from '../components';
-import { NoMatches, SearchField, VirtualList } from '../components/lists';
-import { TrailRow } from '../components/trails';
+import {
+    EmptyState,
+    NoMatches,
+    ScreenLayout,
+    SearchField,
+    TrailRow,
+    VirtualList,
+} from '../components';
 import { useDebouncedQuery, useFocusedJournal, useJournalActions, useToday } from '../hooks';
 import { searchTrails, getTrails } from '../models';
 import type { TabScreenProps } from '../navigation/routes';
@@ -70,6 +75,7 @@ export default function TrailsScreen({ navigation }: TabScreenProps<'Trails'>) {
             ) : (
                 <NoMatches
                     pluralNoun="trails"
+                    description="Trails are found by name. To search notes, go to Reports."
                     query={query}
                     onClear={() => setTrailSearchText('')}
                 />

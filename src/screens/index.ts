@@ -1,12 +1,7 @@
-import type { ComponentType } from 'react';
-
+export { default as AddReportScreen } from './AddReportScreen';
+export { default as BackupScreen } from './BackupScreen';
 export { default as DashboardScreen } from './DashboardScreen';
+export { default as EditReportScreen } from './EditReportScreen';
 export { default as FailureBoundary } from './FailureBoundary';
-
-// Each `require` evaluates a screen and its libraries from the bundle, on the first visit.
-/* eslint-disable @typescript-eslint/no-require-imports */
-export const loadAddReportScreen = (): ComponentType => require('./AddReportScreen').default;
-export const loadBackupScreen = (): ComponentType => require('./BackupScreen').default;
-export const loadEditReportScreen = (): ComponentType => require('./EditReportScreen').default;
-export const loadReportsScreen = (): ComponentType => require('./ReportsScreen').default;
-export const loadTrailsScreen = (): ComponentType => require('./TrailsScreen').default;
+export { default as ReportsScreen } from './ReportsScreen';
+export { default as TrailsScreen } from './TrailsScreen';

@@ -2,7 +2,7 @@
 
 import { useMemo } from 'react';
 
-import { useDebouncedQuery, useSearchIndexing } from '../hooks';
+import { useDebouncedQuery } from '../hooks';
 import {
     filterReports,
     findFilterOffer,
@@ -29,8 +29,6 @@ export function useFilteredReports(reports: ReportList, filter: ReportFilter): F
     const searchText = useDebouncedQuery(filter.text);
     const query = useMemo(() => parseQuery(searchText), [searchText]);
     const trailReports = useMemo(() => filterReports(reports, { trailKey }), [reports, trailKey]);
-    // Indexing runs during the debounce.
-    useSearchIndexing(trailReports, filter.text !== '');
 
     const matches = useMemo(
         () => filterReports(trailReports, { monthIndex, condition, text: searchText }),

@@ -4,7 +4,7 @@ import { areFieldsWithinLimits, type Backup, type Report, type ReportList } from
 import { getLocalDate, getLocalTime, isTimestamp } from '../utils';
 import type { PickedFile } from './device';
 import { findRowError, getTrailKeyCached, recoverRows } from './reportRows';
-import { tryParseJson } from './storage';
+import { getFields, tryParseJson } from './storage';
 
 export const MAX_BACKUP_BYTES = 50_000_000;
 
@@ -14,6 +14,7 @@ const BACKUP_SCHEMA_VERSION = 1;
 const MAX_ID_LENGTH = 64;
 // Decoding yields it for bytes that are not UTF-8. In a report's own text it is written escaped.
 const REPLACEMENT_CHARACTER = '\ufffd';
+const BYTE_ORDER_MARK = /^\ufeff/;
 
 export type BackupRefusal = 'unreadable' | 'tooLarge' | 'notBackup' | 'notUtf8' | 'newerVersion';
 
@@ -32,6 +33,8 @@ function parseRow(row: unknown): Report | null {
     if (findRowError(row) !== null || !areFieldsWithinLimits(row as Report)) return null;
     const { id, trailName, date, condition, note, createdAt, updatedAt, deletedAt } = row as Report;
     if (deletedAt !== null || id.length > MAX_ID_LENGTH) return null;
+    // New timestamps must exceed every stored one, which an enormous number would prevent.
+    if (!isTimestamp(Math.max(createdAt, updatedAt))) return null;
     const trailKey = getTrailKeyCached(trailName);
     return {
         id,
@@ -78,12 +81,14 @@ function parseBackup(decodedText: string): Backup | BackupRefusal {
     // JSON forbids a raw NUL, so a row with undecodable bytes is dropped, not restored garbled.
     const text = decodedText.replaceAll(REPLACEMENT_CHARACTER, '\0');
     const contents = tryParseJson(text);
-    const { app, schemaVersion, exportedAt, reports } = Object(contents ?? recoverContents(text));
+    const { app, schemaVersion, exportedAt, reports } = getFields(
+        contents ?? recoverContents(text),
+    );
     if (app !== APP_NAME) {
         const isUtf16 = text.includes([...APP_NAME].join('\0'));
         return isUtf16 ? 'notUtf8' : 'notBackup';
     }
-    if (schemaVersion > BACKUP_SCHEMA_VERSION) return 'newerVersion';
+    if (Number(schemaVersion) > BACKUP_SCHEMA_VERSION) return 'newerVersion';
 
     const rows = Array.isArray(reports) ? reports : [];
     const validReports = parseRows(rows);
@@ -98,6 +103,6 @@ function parseBackup(decodedText: string): Backup | BackupRefusal {
 export async function readBackup(file: PickedFile): Promise<Backup | BackupRefusal> {
     // Reading loads the whole file.
     if (file.size > MAX_BACKUP_BYTES) return 'tooLarge';
-    const bytes = await file.bytes().catch(() => null);
-    return bytes ? parseBackup(new TextDecoder().decode(bytes)) : 'unreadable';
+    const text = await file.text().catch(() => null);
+    return text === null ? 'unreadable' : parseBackup(text.replace(BYTE_ORDER_MARK, ''));
 }

@@ -1,7 +1,7 @@
 /** The `damage` value: what the journal has lost since the user last dismissed the notice. */
 
 import type { BadRow } from './badRowLog';
-import { readOptionalFields, tryParseJson, type KeyValueStorage } from './storage';
+import { getFields, readOptionalFields, tryParseJson, type KeyValueStorage } from './storage';
 
 const DAMAGE_KEY = 'damage';
 // Keeps the value below the 2 MB that Android can read back.
@@ -15,7 +15,7 @@ export interface Damage {
 /** Returns null unless `badRow` is known to be exactly one lost report. */
 function getLostReportId({ rowIndex, reason, text }: BadRow): string | null {
     if (rowIndex === null || reason === 'duplicate id') return null;
-    const { id } = Object(tryParseJson(text));
+    const { id } = getFields(tryParseJson(text));
     return typeof id === 'string' && id !== '' ? id : null;
 }
 

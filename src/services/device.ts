@@ -15,7 +15,8 @@ export interface DatePickerProps {
 export interface PickedFile {
     /** In bytes. */
     size: number;
-    bytes: () => Promise<Uint8Array>;
+    /** Decodes UTF-8. Invalid bytes become U+FFFD. */
+    text: () => Promise<string>;
 }
 
 export interface Device {

@@ -5,9 +5,9 @@
 
 import { Mutex } from 'async-mutex';
 
-import { CONDITIONS, type ReportDraft } from '../models';
+import { isCondition, type ReportDraft } from '../models';
 import { isCalendarDate } from '../utils';
-import { readOptionalFields, type KeyValueStorage } from './storage';
+import { getFields, readOptionalFields, type KeyValueStorage } from './storage';
 
 const DRAFT_KEY = 'draft';
 
@@ -18,13 +18,15 @@ interface StoredDraft {
 }
 
 function parseDraft({ reportId, values }: Record<string, unknown>): StoredDraft | null {
-    const { trailName, date, condition, note } = Object(values);
+    const { trailName, date, condition, note } = getFields(values);
     const isValid =
         typeof reportId === 'string' &&
-        [trailName, date, note].every((text) => typeof text === 'string') &&
         reportId !== '' &&
+        typeof trailName === 'string' &&
+        typeof date === 'string' &&
         isCalendarDate(date) &&
-        (condition === null || CONDITIONS.includes(condition));
+        (condition === null || isCondition(condition)) &&
+        typeof note === 'string';
     return isValid ? { reportId, values: { trailName, date, condition, note } } : null;
 }
 

@@ -3,7 +3,7 @@
 import memoize from '@emotion/memoize';
 import { parse as parseJsonPrefix } from 'partial-json';
 
-import { CONDITIONS, getTrailKey, type Report } from '../models';
+import { getTrailKey, isCondition, type Report } from '../models';
 import { isCalendarDate } from '../utils';
 
 // Quotes inside a JSON string are escaped, so text in a name or note never matches.
@@ -22,7 +22,7 @@ export function findRowError(value: unknown): string | null {
     if (typeof row.trailName !== 'string') return 'invalid trailName';
     if (getTrailKeyCached(row.trailName) === '') return 'blank trailName';
     if (typeof row.date !== 'string' || !isCalendarDateCached(row.date)) return 'invalid date';
-    if (!(CONDITIONS as readonly unknown[]).includes(row.condition)) return 'invalid condition';
+    if (!isCondition(row.condition)) return 'invalid condition';
     if (row.note !== null && typeof row.note !== 'string') return 'invalid note';
     if (!Number.isFinite(row.createdAt)) return 'invalid createdAt';
     if (!Number.isFinite(row.updatedAt)) return 'invalid updatedAt';

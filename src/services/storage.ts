@@ -43,11 +43,16 @@ export function tryParseJson(text: string): unknown {
     }
 }
 
+/** A value that is not an object has no fields. */
+export function getFields(value: unknown): Record<string, unknown> {
+    return typeof value === 'object' && value !== null ? (value as Record<string, unknown>) : {};
+}
+
 /** For values that the journal can open without. A missing or unreadable one has no fields. */
 export async function readOptionalFields(
     storage: KeyValueStorage,
     key: string,
 ): Promise<Record<string, unknown>> {
     const text = await storage.getItem(key).catch(() => null);
-    return Object(tryParseJson(text ?? 'null'));
+    return getFields(tryParseJson(text ?? 'null'));
 }

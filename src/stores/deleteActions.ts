@@ -16,6 +16,10 @@ export interface DeleteActions {
     closeUndoWindow: () => Promise<void>;
 }
 
+async function startDelay(delayMs: number): Promise<void> {
+    if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
+}
+
 export function createDeleteActions(context: ActionContext): DeleteActions {
     const { store, enqueueUserWrite, commitReports } = context;
     const idsWithUndoRequest = new Set<string>();
@@ -40,7 +44,7 @@ export function createDeleteActions(context: ActionContext): DeleteActions {
     }
 
     async function deleteReport(reportId: string, delayMs = 0): Promise<boolean> {
-        const delay = delayMs > 0 && new Promise((resolve) => setTimeout(resolve, delayMs));
+        const delay = startDelay(delayMs);
         idsWithUndoRequest.delete(reportId);
         store.setState(({ deletingIds }) => ({ deletingIds: [...deletingIds, reportId] }));
         const isDeleted = await writeWithinUndoWindow(async () => {

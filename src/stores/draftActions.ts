@@ -26,6 +26,7 @@ export function createDraftActions(
     addReport: SaveActions['addReport'],
 ): DraftActions {
     let persistTimer: ReturnType<typeof setTimeout> | undefined;
+    // Keeps a move to the background from storing a draft whose removal is being written.
     let isDiscarding = false;
 
     function setDraft(draft: ReportDraft | null): void {
@@ -46,7 +47,7 @@ export function createDraftActions(
     /** Locks the draft during `task`, and replaces it with a blank form if `task` succeeds. */
     async function finishDraft(task: () => Promise<boolean>): Promise<boolean> {
         if (store.getState().isDraftLocked) return false;
-        store.setState({ isDraftLocked: true, prefilledTrailName: '' });
+        store.setState({ isDraftLocked: true });
         const isFinished = await task();
         if (isFinished) store.setState({ draft: null, draftReportId: createId() });
         store.setState({ isDraftLocked: false });
@@ -65,6 +66,7 @@ export function createDraftActions(
             isDiscarding = true;
             await persistDraft();
             isDiscarding = false;
+            store.setState({ prefilledTrailName: '' });
             return true;
         });
     }

@@ -23,4 +23,4 @@ export const textStyles = {
 } as const;
 
 /** Text that never scrolls away scales less, so that content keeps room on a small phone. */
-export const maxFontScales = { tabBar: 1.15, header: 1.25, pinned: 1.5 } as const;
+export const maxFontScales = { crowded: 1.15, header: 1.25, pinned: 1.5 } as const;

@@ -7,6 +7,7 @@ export type CalendarDate = string;
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
+const MAX_TIMESTAMP = Date.UTC(9999, 0);
 
 const CALENDAR_DATE_PATTERN = /^[1-9]\d{3}-\d{2}-\d{2}$/;
 
@@ -19,7 +20,7 @@ export function isCalendarDate(text: string): boolean {
 
 /** True for epoch milliseconds that fall on a calendar date. */
 export function isTimestamp(value: unknown): value is number {
-    return typeof value === 'number' && value >= 0 && value < Date.UTC(9999, 0);
+    return typeof value === 'number' && value >= 0 && value < MAX_TIMESTAMP;
 }
 
 /**

@@ -44,8 +44,13 @@ export function truncateText(text: string, maxLength: number): string {
 }
 
 /** Trims `text` and reduces each run of whitespace, line breaks included, to one space. */
-export function collapseWhitespace(text: string): string {
+function collapseWhitespace(text: string): string {
     return text.replace(WHITESPACE_RUNS, ' ').trim();
+}
+
+/** Keeps lines apart on one line, so that "Ice: no" and "Bridge out" do not read "no Bridge out". */
+export function joinLines(text: string): string {
+    return text.split('\n').map(collapseWhitespace).filter(Boolean).join(' · ');
 }
 
 /** Trims and composes `text`, and removes the line break hints found in pasted text. */

@@ -140,10 +140,17 @@ describe('on a new phone', () => {
         expect(screen.queryByTestId('dialog-confirm')).toBeNull();
     });
 
+    test('a file cut inside a character offers its complete reports', async () => {
+        const bytes = Buffer.from(buildBackupText(reports));
+        await pickFileWith(bytes.subarray(0, bytes.lastIndexOf('🥾') + 2));
+        expectText(/It holds 9 complete reports/);
+    });
+
     test('a file that cannot be read says so', async () => {
-        jest.spyOn(File.prototype, 'bytes').mockRejectedValueOnce(
-            new Error('File is not downloaded'),
-        );
+        jest.spyOn(
+            File.prototype,
+            Platform.select({ ios: 'bytes', android: 'text' }),
+        ).mockRejectedValueOnce(new Error('File is not downloaded'));
         await pickFileWith(buildBackupText(reports));
         expectText('That file couldn’t be opened');
     });

@@ -90,13 +90,20 @@ describe('"Log this trail" with no draft', () => {
     });
 
     test('marks that trail among the recent ones', () => {
-        expect(getSuggestedNames().slice(0, 5)).toEqual(['T00', 'T01', 'T02', 'T03', 'T08']);
-        expect(getSuggestions()[4]).toBeSelected();
+        expect(getSuggestedNames().slice(0, 3)).toEqual(['T08', 'T00', 'T01']);
+        expect(getSuggestions()[0]).toBeSelected();
     });
 
     test('has a date that follows the calendar', async () => {
         await passMidnight();
         expect(getFormValues()).toEqual({ ...BLANK_FORM, trailName: 'T08', date: TOMORROW });
+    });
+
+    test('once saved, is blank next time', async () => {
+        await pressButton('Icy');
+        await pressButton('Save');
+        await openTab('add');
+        expect(getFormValues()).toEqual(BLANK_FORM);
     });
 
     test('left unchanged, is blank next time', async () => {

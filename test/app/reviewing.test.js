@@ -20,7 +20,7 @@ const reports = [
     buildReport({ date: '2026-05-01', note: 'Footbridge washed out' }),
     buildReport({ date: '2026-05-19', condition: 'clear' }),
     buildReport({ trailName: 'Pnie Ridge', date: '2026-01-02', condition: 'icy', note: LONG_NOTE }),
-    buildReport({ trailName: 'Col de l’Écho', note: 'Hazards:\n\nNo spikes needed' }),
+    buildReport({ trailName: 'Col de l’Écho', note: 'Ice: no\n\nNo spikes needed' }),
 ];
 let storage;
 
@@ -35,7 +35,7 @@ test('the Dashboard shows the three most recent reports', () => {
 });
 
 test("a card skips its note's blank lines", () => {
-    expect(screen.getByText(/^Hazards/).props.children).toBe('Hazards:\nNo spikes needed');
+    expect(screen.getByText(/^Ice: no/).props.children).toBe('Ice: no\nNo spikes needed');
 });
 
 test('a clear trail still shows a recent hazard, with its date', async () => {
@@ -43,6 +43,11 @@ test('a clear trail still shows a recent hazard, with its date', async () => {
     expect(screen.getByLabelText(/^Pine Ridge/)).toHaveTextContent(
         /Clear.*May 1 · Footbridge washed out/,
     );
+});
+
+test("a trail's row keeps the lines of a note apart", async () => {
+    await openTab('trails');
+    expectText('Ice: no · No spikes needed');
 });
 
 test.each(['reports', 'trails'])('a search of %s with no match offers Clear', async (listName) => {
@@ -73,7 +78,7 @@ describe('Reports', () => {
 
     test('shows a long note from its emphasised match', async () => {
         await searchList('reports', 'tree fallen');
-        expectText('…woods. Fallen oak tree.');
+        expectText('…going through the lower woods. Fallen oak tree.');
         expect(screen.getAllByTestId('search-match').map((match) => match.props.children)).toEqual([
             'Fallen',
             'tree',

@@ -113,6 +113,7 @@ describe('reading a file', () => {
         ['a 61-character name', { trailName: 'a'.repeat(61) }],
         ['a 281-character note', { note: '🥾'.repeat(281) }],
         ['an overlong id', { id: 'a'.repeat(65) }],
+        ['a time in nanoseconds', { updatedAt: 1.79e18 }],
         ['a deletion time', { deletedAt: 1 }],
     ])('skips and counts a row with %s', async (_description, overrides) => {
         const report = buildReport();

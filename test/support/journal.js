@@ -23,8 +23,8 @@ export function createTestDevice(storage) {
 
 /** `contents` is a string, which is encoded as UTF-8, or a buffer. */
 function createPickedFile(contents) {
-    const bytes = new Uint8Array(Buffer.from(contents));
-    return { size: bytes.length, bytes: async () => bytes };
+    const bytes = Buffer.from(contents);
+    return { size: bytes.length, text: async () => bytes.toString() };
 }
 
 export async function openJournal(storage) {

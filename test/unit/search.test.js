@@ -3,17 +3,15 @@ import {
     getTrails,
     compareReports,
     createExcerpt,
-    filterReports,
     findFilterOffer,
     parseQuery,
-    splitAtMatches,
+    searchReports,
     searchTrails,
+    splitAtMatches,
     suggestTrails,
 } from '../../src/models';
 import { foldText } from '../../src/utils';
 import { buildReport } from '../support/reports';
-
-const searchReports = (reports, text) => filterReports(reports, { text });
 
 function countMatches(query, text) {
     const namedReports = [buildReport({ trailName: text })];
@@ -136,8 +134,8 @@ describe('a card', () => {
 
     test.each([
         ['dry', '[Dry] to the hut and then one long climb up to a fallen oak'],
-        ['oak', '…up to a fallen [oak]'],
-        ['dry oak', '[Dry] to the … fallen [oak]'],
+        ['oak', '…then one long climb up to a fallen [oak]'],
+        ['dry oak', '[Dry] to the hut and … up to a fallen [oak]'],
     ])('with room for 40 characters shows the matches of %j', (searchText, expected) => {
         const segments = splitAtMatches(
             'Dry to the hut and then one long climb up to a fallen oak',

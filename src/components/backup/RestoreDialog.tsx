@@ -24,7 +24,7 @@ function describeBackup(
     if (backup.isDamaged) {
         return {
             title: 'This backup is damaged',
-            description: `It was cut short, garbled or not saved as UTF-8. It holds ${formatCount(backup.reports.length, 'complete report')}.`,
+            description: `It was cut short or garbled, or an editor changed its encoding. It holds ${formatCount(backup.reports.length, 'complete report')}.`,
         };
     }
     const origin =

@@ -52,7 +52,8 @@ export default memo(function Landscape({ lighting }: LandscapeProps) {
             width="100%"
             height="100%"
             viewBox="0 0 360 216"
-            preserveAspectRatio="xMaxYMax slice"
+            // Large text makes the scene taller. The crop must not move the sun behind that text.
+            preserveAspectRatio={isDawn ? 'xMinYMax slice' : 'xMaxYMax slice'}
             style={StyleSheet.absoluteFill}
         >
             <Defs>

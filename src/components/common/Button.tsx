@@ -36,6 +36,8 @@ export default function Button({
     const hasGradient = variant === 'primary' && !isDisabled;
     const enabledColor = variant === 'danger' ? palette.dangerText : palette.textStrong;
     const color = isDisabled ? palette.textMuted : enabledColor;
+    // The spinner takes the content's place, so that the button keeps its size.
+    const contentColor = hasSpinner ? 'transparent' : color;
     return (
         <Touchable
             aria-label={label}
@@ -54,16 +56,23 @@ export default function Button({
                     style={[StyleSheet.absoluteFill, styles.gradient]}
                 />
             )}
-            {hasSpinner && <ActivityIndicator aria-hidden color={color} testID="busy-spinner" />}
-            {icon && !hasSpinner && <Icon name={icon} color={color} size={22} />}
+            {icon && <Icon name={icon} color={contentColor} size={22} />}
             <Typography
                 variant="subhead"
-                color={color}
+                color={contentColor}
                 maxFontSizeMultiplier={maxFontScales.pinned}
                 style={styles.label}
             >
                 {label}
             </Typography>
+            {hasSpinner && (
+                <ActivityIndicator
+                    aria-hidden
+                    color={color}
+                    style={StyleSheet.absoluteFill}
+                    testID="busy-spinner"
+                />
+            )}
         </Touchable>
     );
 }

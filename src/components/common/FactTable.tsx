@@ -14,10 +14,12 @@ export default function FactTable({ valuesByLabel }: FactTableProps) {
         <View style={styles.table}>
             {Object.entries(valuesByLabel).map(([label, value], index) => (
                 <View key={label} accessible style={[styles.row, index > 0 && styles.divider]}>
-                    <Typography variant="body" color={palette.textMuted}>
+                    <Typography variant="body" color={palette.textMuted} style={styles.label}>
                         {label}
                     </Typography>
-                    <Typography variant="body">{value}</Typography>
+                    <Typography variant="body" style={styles.value}>
+                        {value}
+                    </Typography>
                 </View>
             ))}
         </View>
@@ -28,11 +30,12 @@ const styles = StyleSheet.create({
     table: { ...surfaces.card, alignSelf: 'stretch' },
     row: {
         flexDirection: 'row',
-        flexWrap: 'wrap',
-        justifyContent: 'space-between',
+        alignItems: 'center',
         columnGap: gap.sm,
         paddingHorizontal: 14,
         paddingVertical: 11,
     },
+    label: { flex: 1 },
+    value: { maxWidth: '50%', textAlign: 'right' },
     divider: { borderTopWidth: 1, borderColor: palette.cardBorder },
 });

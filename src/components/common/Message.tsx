@@ -2,7 +2,7 @@
 
 import { StyleSheet, View } from 'react-native';
 
-import { gap, palette } from '../../theme';
+import { gap, maxFontScales, palette } from '../../theme';
 import Typography from './Typography';
 
 interface MessageProps {
@@ -13,7 +13,12 @@ interface MessageProps {
 export default function Message({ title, description }: MessageProps) {
     return (
         <View style={styles.message}>
-            <Typography variant="headline" role="heading" style={styles.text}>
+            <Typography
+                variant="headline"
+                role="heading"
+                maxFontSizeMultiplier={maxFontScales.pinned}
+                style={styles.text}
+            >
                 {title}
             </Typography>
             {description !== undefined && (

@@ -66,7 +66,7 @@ export default function ScreenLayout({
                     <Typography
                         variant="caption"
                         color={palette.textMuted}
-                        maxFontSizeMultiplier={maxFontScales.header}
+                        maxFontSizeMultiplier={maxFontScales.crowded}
                         style={styles.subtitle}
                     >
                         {subtitle}

@@ -4,10 +4,13 @@ import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useScreenSize } from '../../hooks';
-import { promoteTrail, suggestTrails, type TrailSummary } from '../../models';
+import { moveTrailToFront, suggestTrails, type TrailSummary } from '../../models';
 import { gap, palette, sizes, textStyles } from '../../theme';
 import { estimateTextWidth } from '../../utils';
 import { Chip, Icon, Typography } from '../common';
+
+// Less than twice a chip's width, because of its padding and of wrapping.
+const MAX_TWO_LINE_WIDTH = 1.6 * sizes.maxChipWidth;
 
 interface TrailSuggestionsProps {
     trails: readonly TrailSummary[];
@@ -19,7 +22,11 @@ interface TrailSuggestionsProps {
     onSelect: (trailName: string) => void;
 }
 
-function countChipsInRow(trails: TrailSummary[], rowWidth: number, fontSize: number): number {
+function countChipsInRow(
+    trails: readonly TrailSummary[],
+    rowWidth: number,
+    fontSize: number,
+): number {
     let usedWidth = -gap.sm;
     const overflowIndex = trails.findIndex(({ displayName }) => {
         const chipWidth = estimateTextWidth(displayName, fontSize) + 2 * sizes.chipPadding;
@@ -39,12 +46,16 @@ export default function TrailSuggestions({
 }: TrailSuggestionsProps) {
     const { contentWidth: rowWidth, isShort, fontScale } = useScreenSize();
     const fontSize = textStyles.chip.fontSize * fontScale;
-    const lastVisibleIndex = isShort ? 1 : 4;
 
-    const orderedTrails = useMemo(
-        () => promoteTrail(trails, initialTrailKey, lastVisibleIndex),
-        [trails, initialTrailKey, lastVisibleIndex],
-    );
+    const orderedTrails = useMemo(() => {
+        let visibleCount = countChipsInRow(trails, rowWidth, fontSize);
+        if (!isShort)
+            visibleCount += countChipsInRow(trails.slice(visibleCount), rowWidth, fontSize);
+        const isVisible = suggestTrails(trails, '')
+            .slice(0, visibleCount)
+            .some(({ trailKey }) => trailKey === initialTrailKey);
+        return isVisible ? trails : moveTrailToFront(trails, initialTrailKey);
+    }, [trails, initialTrailKey, isShort, rowWidth, fontSize]);
     const suggestions = useMemo(
         () => suggestTrails(orderedTrails, searchText),
         [orderedTrails, searchText],
@@ -60,12 +71,14 @@ export default function TrailSuggestions({
     }, [suggestions]);
 
     function renderChip({ trailKey, displayName }: TrailSummary): ReactElement {
+        // Otherwise a long name loses its middle. Either way, its end shows.
+        const fitsTwoLines =
+            fontScale <= 1 && estimateTextWidth(displayName, fontSize) <= MAX_TWO_LINE_WIDTH;
         return (
             <Chip
                 key={trailKey}
                 label={displayName}
-                // A second line shows a long name whole, but larger text would not fit the chip.
-                maxLineCount={fontScale > 1 ? 1 : 2}
+                maxLineCount={fitsTwoLines ? 2 : 1}
                 isSelected={trailKey === selectedTrailKey}
                 isDisabled={isDisabled}
                 onPress={() => onSelect(displayName)}

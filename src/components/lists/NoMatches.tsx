@@ -11,7 +11,7 @@ const MAX_QUERY_DISPLAY_LENGTH = 60;
 interface NoMatchesProps {
     pluralNoun: 'reports' | 'trails';
     query: string;
-    description?: string;
+    description: string;
     onClear: () => void;
     /** An action to offer before Clear. */
     children?: ReactNode;
@@ -20,7 +20,7 @@ interface NoMatchesProps {
 export default function NoMatches({
     pluralNoun,
     query,
-    description = 'Check the spelling, or try fewer words.',
+    description,
     onClear,
     children,
 }: NoMatchesProps) {

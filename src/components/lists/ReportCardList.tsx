@@ -78,6 +78,8 @@ export default memo(function ReportCardList({
             keyExtractor={getReportId}
             ListHeaderComponent={header}
             ListFooterComponent={footer}
+            // Matches start in view, which the header would prevent above a keyboard.
+            initialScrollIndex={header && query?.words.length ? 0 : undefined}
             testID="report-list"
         />
     );

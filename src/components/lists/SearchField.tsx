@@ -12,9 +12,16 @@ interface SearchFieldProps {
     placeholder: string;
     value: string;
     onChangeText: (text: string) => void;
+    onFocus?: () => void;
 }
 
-export default function SearchField({ label, placeholder, value, onChangeText }: SearchFieldProps) {
+export default function SearchField({
+    label,
+    placeholder,
+    value,
+    onChangeText,
+    onFocus,
+}: SearchFieldProps) {
     const inputRef = useRef<TextInput>(null);
     // Closes the keyboard when another screen opens.
     useFocusEffect(useCallback(() => () => inputRef.current?.blur(), []));
@@ -36,6 +43,7 @@ export default function SearchField({ label, placeholder, value, onChangeText }:
                 placeholder={placeholder}
                 value={value}
                 onChangeText={onChangeText}
+                onFocus={onFocus}
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="search"

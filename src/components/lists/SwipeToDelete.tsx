@@ -12,8 +12,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { palette, radius, sizes } from '../../theme';
 import DeleteBackground from './DeleteBackground';
 
-// An active pan cancels the row's press, so this is also how far a gloved tap may drift.
-const ACTIVATION_DISTANCE = 20;
+// An active pan cancels the row's press, so this is also how far a gloved tap may drift. With much
+// more, Android's scroll view would claim a swipe that arcs.
+const ACTIVATION_DISTANCE = 16;
 const DELETE_DISTANCE = 96;
 const OFF_SCREEN_OFFSET = -sizes.maxContentWidth;
 const SLIDE_TIMING = { duration: 140 };

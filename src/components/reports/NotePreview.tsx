@@ -3,7 +3,7 @@
 import { useScreenSize } from '../../hooks';
 import { createExcerpt, splitAtMatches, type SearchQuery, type TextSegment } from '../../models';
 import { palette, sizes, textStyles } from '../../theme';
-import { collapseWhitespace, estimateTextWidth } from '../../utils';
+import { joinLines, estimateTextWidth } from '../../utils';
 import { Typography } from '../common';
 import HighlightedText from './HighlightedText';
 
@@ -22,7 +22,7 @@ export default function NotePreview({ note, query }: NotePreviewProps) {
     const lineWidth = contentWidth - 2 * sizes.cardPadding;
 
     function getMatchedExcerpt(): TextSegment[] {
-        const text = collapseWhitespace(note);
+        const text = joinLines(note);
         const visibleRatio = (USABLE_LINE_COUNT * lineWidth) / estimateTextWidth(text, fontSize);
         return createExcerpt(splitAtMatches(text, query), text.length * visibleRatio);
     }

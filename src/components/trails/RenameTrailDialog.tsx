@@ -9,6 +9,9 @@ import { gap, palette } from '../../theme';
 import { cleanSingleLine, formatCount } from '../../utils';
 import { Dialog, ErrorText, TrailNameInput, Typography } from '../common';
 
+// Android's dialog window cannot open the keyboard until just after it is shown.
+const FOCUS_DELAY_MS = 100;
+
 interface RenameTrailDialogProps {
     trail: TrailSummary;
     allTrails: readonly TrailSummary[];
@@ -59,7 +62,7 @@ export default function RenameTrailDialog({
                 onPress: renameTrail,
             }}
             cancelButton={{ label: 'Cancel', onPress: onClose }}
-            onShow={() => inputRef.current?.focus()}
+            onShow={() => setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS)}
         >
             <TrailNameInput
                 ref={inputRef}

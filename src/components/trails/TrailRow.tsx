@@ -6,12 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRowPress, useScreenSize } from '../../hooks';
 import { CONDITION_STYLES, getCurrentNote, type TrailSummary } from '../../models';
 import { gap, palette, sizes, surfaces } from '../../theme';
-import {
-    collapseWhitespace,
-    formatCount,
-    formatRelativeDate,
-    type CalendarDate,
-} from '../../utils';
+import { joinLines, formatCount, formatRelativeDate, type CalendarDate } from '../../utils';
 import { Icon, Touchable, Typography } from '../common';
 import { ConditionBadge } from '../reports';
 
@@ -60,7 +55,7 @@ export default memo(function TrailRow({ trail, today, onOpen }: TrailRowProps) {
                         <Typography variant="detail" color={palette.textMuted}>
                             {noteDatePrefix}
                         </Typography>
-                        {collapseWhitespace(note.text)}
+                        {joinLines(note.text)}
                     </Typography>
                 )}
             </View>
