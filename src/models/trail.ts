@@ -26,7 +26,7 @@ export interface TrailSummary {
 /** Returns one summary per trail, ordered by latest report. */
 export function summarizeTrails(reports: ReportList): TrailSummary[] {
     const summariesByKey = new Map<string, TrailSummary>();
-    for (const report of reports) {
+    reports.forEach((report) => {
         let summary = summariesByKey.get(report.trailKey);
         if (!summary) {
             // The list is sorted, so a trail's first report is its latest.
@@ -42,7 +42,7 @@ export function summarizeTrails(reports: ReportList): TrailSummary[] {
         }
         summary.count += 1;
         if (report.note !== null) summary.lastNote ??= { date: report.date, text: report.note };
-    }
+    });
     return [...summariesByKey.values()];
 }
 
