@@ -1,6 +1,6 @@
 /** A mouse drag that ends on the element where it began is a click. A finger's drag is not. */
 
-const MAX_CLICK_DISTANCE = 20;
+const MAX_CLICK_DISTANCE = 16;
 
 export function ignoreClicksAfterDrags(): void {
     let start = { x: 0, y: 0 };

@@ -25,7 +25,7 @@ export function getRecentTrails(reports: ReportList): TrailSummary[] {
     return moveTrailToFront(summarizeTrails(reports), lastLoggedReport.trailKey);
 }
 
-/** Returns trails that match `searchText`: word starts first, otherwise in the order of `trails`. */
+/** Returns trails that match `searchText`: word starts first, otherwise in their given order. */
 export function suggestTrails(trails: readonly TrailSummary[], searchText: string): TrailSummary[] {
     const { words } = parseQuery(searchText);
     const wordStartMatches: TrailSummary[] = [];

@@ -1,4 +1,4 @@
-/** Every report by date, narrowed by the search and the filters. With a trail, it is its history. */
+/** Every report by date, narrowed by the search and the filters. Also a trail's history. */
 
 import { useCallback, useMemo } from 'react';
 

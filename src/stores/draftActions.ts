@@ -13,7 +13,7 @@ export interface DraftActions {
     prefillTrailName: (trailName: string) => void;
     /** Null means that the form is as it opened. Does nothing while the draft is locked. */
     setDraft: (draft: ReportDraft | null) => void;
-    /** Stores the draft at once, in place of after a pause in typing. */
+    /** Stores the draft without waiting for a pause in typing. */
     persistDraft: () => Promise<void>;
     /** Resolves to false, and keeps the draft, if the report was not written. */
     saveDraft: (fields: ReportFields) => Promise<boolean>;

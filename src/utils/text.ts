@@ -48,7 +48,7 @@ function collapseWhitespace(text: string): string {
     return text.replace(WHITESPACE_RUNS, ' ').trim();
 }
 
-/** Keeps lines apart on one line, so that "Ice: no" and "Bridge out" do not read "no Bridge out". */
+/** Marks each line break, so that "Ice: no" and "Bridge out" do not read "no Bridge out". */
 export function joinLines(text: string): string {
     return text.split('\n').map(collapseWhitespace).filter(Boolean).join(' · ');
 }

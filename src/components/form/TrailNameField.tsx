@@ -23,13 +23,15 @@ export default function TrailNameField({ form, trails, inputRef }: TrailNameFiel
     const counter = { length: form.lengths.trailName, maxLength: MAX_TRAIL_NAME_LENGTH };
 
     // Only typing narrows the suggestions, so that selecting one does not move the chips.
-    const [initialTrailKey] = useState(() => getTrailKey(trailName));
-    const [searchText, setSearchText] = useState(() =>
-        trails.some((trail) => trail.trailKey === initialTrailKey) ? '' : trailName,
-    );
+    const [initialName] = useState(trailName);
+    const [typedText, setTypedText] = useState<string | null>(null);
+    const initialTrailKey = getTrailKey(initialName);
+    const searchText =
+        typedText ??
+        (trails.some((trail) => trail.trailKey === initialTrailKey) ? '' : initialName);
 
     function changeText(text: string): void {
-        setSearchText(text);
+        setTypedText(text);
         form.updateDraft({ trailName: text });
     }
 

@@ -35,7 +35,7 @@ export default function SwipeToDelete({
     children,
 }: SwipeToDeleteProps) {
     const offsetX = useSharedValue(0);
-    // The list can recycle this row in mid-gesture, so a pan acts only on the item that it began on.
+    // The list can recycle this row in mid-gesture, so a pan acts only on its first item.
     const pannedItemId = useSharedValue<string | null>(null);
     // The background mounts on the first swipe, which keeps rows cheap to draw.
     const [hasBeenPanned, setHasBeenPanned] = useState(false);
@@ -44,26 +44,28 @@ export default function SwipeToDelete({
         offsetX.set(isDeleting ? withTiming(OFF_SCREEN_OFFSET, SLIDE_TIMING) : 0);
     }, [itemId, isDeleting, offsetX]);
 
-    const panGesture = useMemo(() => {
-        return Gesture.Pan()
-            .withTestId(`swipe-${itemId}`)
-            .enabled(!isDeleting)
-            .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-            .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-            .onBegin(() => pannedItemId.set(itemId))
-            .onStart(() => scheduleOnRN(setHasBeenPanned, true))
-            .onUpdate(({ translationX }) => {
-                if (pannedItemId.get() === itemId) offsetX.set(Math.min(translationX, 0));
-            })
-            .onEnd(({ translationX, translationY }, isReleased) => {
-                if (pannedItemId.get() !== itemId) return;
-                const isDeliberate =
-                    -translationX > Math.max(DELETE_DISTANCE, Math.abs(translationY));
-                const shouldDelete = isReleased && isDeliberate;
-                offsetX.set(withTiming(shouldDelete ? OFF_SCREEN_OFFSET : 0, SLIDE_TIMING));
-                if (shouldDelete) scheduleOnRN(onDelete, itemId, SLIDE_TIMING.duration);
-            });
-    }, [itemId, isDeleting, onDelete, offsetX, pannedItemId]);
+    const panGesture = useMemo(
+        () =>
+            Gesture.Pan()
+                .withTestId(`swipe-${itemId}`)
+                .enabled(!isDeleting)
+                .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+                .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+                .onBegin(() => pannedItemId.set(itemId))
+                .onStart(() => scheduleOnRN(setHasBeenPanned, true))
+                .onUpdate(({ translationX }) => {
+                    if (pannedItemId.get() === itemId) offsetX.set(Math.min(translationX, 0));
+                })
+                .onEnd(({ translationX, translationY }, isReleased) => {
+                    if (pannedItemId.get() !== itemId) return;
+                    const isDeliberate =
+                        -translationX > Math.max(DELETE_DISTANCE, Math.abs(translationY));
+                    const shouldDelete = isReleased && isDeliberate;
+                    offsetX.set(withTiming(shouldDelete ? OFF_SCREEN_OFFSET : 0, SLIDE_TIMING));
+                    if (shouldDelete) scheduleOnRN(onDelete, itemId, SLIDE_TIMING.duration);
+                }),
+        [itemId, isDeleting, onDelete, offsetX, pannedItemId],
+    );
 
     const rowStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
