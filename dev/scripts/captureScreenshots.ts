@@ -16,7 +16,7 @@ void runWithPreview(async (browser, previewUrl) => {
 
     // A fixed date makes the sample journal, and so the images, the same on every run.
     await page.clock.install({ time: '2027-01-07T12:00' });
-    await page.goto(`${previewUrl}?sample=87`);
+    await page.goto(`${previewUrl}?sample=900`);
     await page.getByTestId('cairn-total').waitFor();
     await saveScreenshot('dashboard');
 

@@ -20,6 +20,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 
+// React records a stack for every element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 beforeEach(() => {
     jest.clearAllMocks();
     jest.useFakeTimers({ now: NOW, doNotFake: ['setImmediate'] });
