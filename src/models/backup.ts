@@ -41,6 +41,9 @@ export function planRestore(storedReports: readonly Report[], backup: Backup): R
         updatedCount: 0,
         unchangedCount: 0,
     };
+    if (storedById.size === 0) {
+        return { ...plan, reportsToWrite: [...backup.reports], newCount: backup.reports.length };
+    }
     for (const report of backup.reports) {
         const stored = storedById.get(report.id);
         if (!stored || report.updatedAt > stored.updatedAt) {

@@ -19,6 +19,7 @@ export function applyReportChanges(
     reports: ReportList,
     changedReports: readonly Report[],
 ): ReportList {
+    if (reports.length === 0) return insertReports(reports, changedReports);
     const changedIds = new Set(changedReports.map((report) => report.id));
     return insertReports(
         reports.filter((report) => !changedIds.has(report.id)),

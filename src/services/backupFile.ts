@@ -3,13 +3,14 @@
 import { areFieldsWithinLimits, type Backup, type Report, type ReportList } from '../models';
 import { getLocalDate, getLocalTime, isTimestamp } from '../utils';
 import type { PickedFile } from './device';
-import { findRowError, getTrailKeyCached, recoverRows } from './reportRows';
+import { parseReport, recoverRows } from './reportRows';
 import { getFields, tryParseJson } from './storage';
 
 export const MAX_BACKUP_BYTES = 50_000_000;
 
 const APP_NAME = 'cairnbook';
 const BACKUP_SCHEMA_VERSION = 1;
+const REPORT_FIELD_COUNT = 9;
 // With the form's limits, this bounds the size of a shard.
 const MAX_ID_LENGTH = 64;
 // Decoding yields it for bytes that are not UTF-8. In a report's own text it is written escaped.
@@ -28,25 +29,33 @@ export function serializeBackup(reports: ReportList, exportedAt: number): string
     return JSON.stringify(contents).replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
 }
 
-/** Returns null for a row that must be skipped. Unknown fields are dropped. */
-function parseRow(row: unknown): Report | null {
-    if (findRowError(row) !== null || !areFieldsWithinLimits(row as Report)) return null;
-    const { id, trailName, date, condition, note, createdAt, updatedAt, deletedAt } = row as Report;
-    if (deletedAt !== null || id.length > MAX_ID_LENGTH) return null;
-    // New timestamps must exceed every stored one, which an enormous number would prevent.
-    if (!isTimestamp(Math.max(createdAt, updatedAt))) return null;
-    const trailKey = getTrailKeyCached(trailName);
+function dropUnknownFields(report: Report): Report {
+    if (Object.keys(report).length === REPORT_FIELD_COUNT) return report;
+    const { id, trailName, date, condition, note, trailKey, createdAt, updatedAt } = report;
     return {
         id,
         trailName,
         date,
         condition,
-        note: note || null,
+        note,
         trailKey,
         createdAt,
         updatedAt,
-        deletedAt,
+        deletedAt: null,
     };
+}
+
+/** Returns null for a row that must be skipped. */
+function parseRow(row: unknown): Report | null {
+    const report = parseReport(row);
+    if (typeof report === 'string') return null;
+    const isRestorable =
+        report.deletedAt === null &&
+        report.id.length <= MAX_ID_LENGTH &&
+        areFieldsWithinLimits(report) &&
+        // New timestamps must exceed every stored one, which an enormous number would prevent.
+        isTimestamp(Math.max(report.createdAt, report.updatedAt));
+    return isRestorable ? dropUnknownFields(report) : null;
 }
 
 /** Of rows with the same id, the one with the greatest updatedAt is kept. */

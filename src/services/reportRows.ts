@@ -11,23 +11,27 @@ const OBJECT_START = /(?=\{\s*"\w+"\s*:)/;
 const ALLOW_NO_PARTIAL_VALUES = 0;
 
 // Names and dates repeat across rows, so each distinct value is examined once.
-export const getTrailKeyCached = memoize(getTrailKey);
+const getTrailKeyCached = memoize(getTrailKey);
 const isCalendarDateCached = memoize(isCalendarDate);
 
-/** Returns the reason that `value` is not a report, or null if it is one. */
-export function findRowError(value: unknown): string | null {
+/** Returns `value` itself, with a fresh trailKey, or the reason that it is not a report. */
+export function parseReport(value: unknown): Report | string {
     if (typeof value !== 'object' || value === null) return 'not an object';
     const row = value as Record<keyof Report, unknown>;
     if (typeof row.id !== 'string' || row.id === '') return 'invalid id';
     if (typeof row.trailName !== 'string') return 'invalid trailName';
-    if (getTrailKeyCached(row.trailName) === '') return 'blank trailName';
+    const trailKey = getTrailKeyCached(row.trailName);
+    if (trailKey === '') return 'blank trailName';
     if (typeof row.date !== 'string' || !isCalendarDateCached(row.date)) return 'invalid date';
     if (!isCondition(row.condition)) return 'invalid condition';
     if (row.note !== null && typeof row.note !== 'string') return 'invalid note';
     if (!Number.isFinite(row.createdAt)) return 'invalid createdAt';
     if (!Number.isFinite(row.updatedAt)) return 'invalid updatedAt';
     if (row.deletedAt !== null && !Number.isFinite(row.deletedAt)) return 'invalid deletedAt';
-    return null;
+    // Recomputed, so that the grouping rule can change without a migration.
+    row.trailKey = trailKey;
+    row.note ||= null;
+    return row as Report;
 }
 
 /** Returns every complete object in corrupt `text`, both before and after the corruption. */

@@ -2,7 +2,7 @@
 
 import type { Report } from '../models';
 import type { BadRow } from './badRowLog';
-import { findRowError, getTrailKeyCached, recoverRows } from './reportRows';
+import { parseReport, recoverRows } from './reportRows';
 import { getShardKey, tryParseJson } from './storage';
 
 /** One stored array of reports. */
@@ -41,15 +41,12 @@ function parseShard(
 
     const rows: unknown[] = isArray ? parsedValue : recoverRows(text);
     rows.forEach((row, rowIndex) => {
-        const report = row as Report;
-        const reason =
-            findRowError(row) ?? (shardsByReportId.has(report.id) ? 'duplicate id' : null);
-        if (reason !== null) {
+        const report = parseReport(row);
+        if (typeof report === 'string' || shardsByReportId.has(report.id)) {
+            const reason = typeof report === 'string' ? report : 'duplicate id';
             shard.badRows.push({ sourceKey, rowIndex, reason, text: JSON.stringify(row) });
             return;
         }
-        // Recomputed, so that the grouping rule can change without a migration.
-        report.trailKey = getTrailKeyCached(report.trailName);
         shardsByReportId.set(report.id, shard);
         shard.reports.push(report);
     });
