@@ -1,7 +1,7 @@
 /** The `meta` value, which records the version of the storage format. */
 
 import { getToday, type CalendarDate } from '../utils';
-import { tryParseJson, type KeyValueStorage } from './storage';
+import { getFields, tryParseJson, type KeyValueStorage } from './storage';
 
 const META_KEY = 'meta';
 const SCHEMA_VERSION = 1;
@@ -16,8 +16,7 @@ export class UnsupportedSchemaError extends Error {}
 /** A missing or corrupt `meta` passes, because every row is validated on its own. */
 export async function assertSupportedSchema(storage: KeyValueStorage): Promise<void> {
     const text = await storage.getItem(META_KEY);
-    const meta = tryParseJson(text ?? '') as Partial<AppMeta> | null | undefined;
-    const version = meta?.schemaVersion;
+    const version = getFields(tryParseJson(text ?? '')).schemaVersion;
     if (typeof version === 'number' && version > SCHEMA_VERSION) {
         throw new UnsupportedSchemaError(`schemaVersion ${version} exceeds ${SCHEMA_VERSION}`);
     }

@@ -35,7 +35,9 @@ export function createLoadActions(
             draft: draft?.values ?? null,
             draftReportId: draft?.reportId ?? createId(),
         });
-        void draftRepository.writeDraft(draft).then(() => purgeDeletedReports(context));
+        const draftWrite = draftRepository.writeDraft(draft);
+        const hasDeletedReports = store.getState().reports.length < reports.length;
+        if (hasDeletedReports) void draftWrite.then(() => purgeDeletedReports(context));
         // A full disk must not fail the load. The next write repeats the repair.
         await repository.runStartupMaintenance().catch(() => undefined);
     }
