@@ -2,7 +2,7 @@
 
 import memoize from '@emotion/memoize';
 
-import { foldText, removePunctuation, splitWords } from '../utils';
+import { foldText, movePunctuationToEnd, splitWords } from '../utils';
 import type { Report } from './report';
 import type { ReportList } from './reportList';
 
@@ -20,62 +20,48 @@ export function parseQuery(searchText: string): SearchQuery {
     return { words: [...new Set(isLiteral ? foldedText.split(' ') : words)], isLiteral };
 }
 
-const indexName = memoize((trailName: string) => {
+// Folded text has no tabs, so one can mark each word start of a name.
+const WORD_START = '\t';
+
+/** For "Blue Bell Gap", returns "blue bell gap\tbluebellgap\tbellgap\tgap". */
+export const indexName = memoize((trailName: string) => {
     const foldedText = foldText(trailName);
-    const words = splitWords(foldedText);
-    return {
-        /** With and without its punctuation. */
-        text: [foldedText, removePunctuation(foldedText)].join('\n'),
-        /** For "Blue Bell Gap", this is " bluebellgap bellgap gap". */
-        suffixes: words.map((_, index) => ` ${words.slice(index).join('')}`).join(''),
-    };
+    const suffixes = splitWords(foldedText).map((_, index, words) => words.slice(index).join(''));
+    return [movePunctuationToEnd(foldedText), suffixes.join(WORD_START)].join(WORD_START);
 });
 
-export function isWordStartInName(trailName: string, word: string): boolean {
-    return indexName(trailName).suffixes.includes(` ${word}`);
-}
+/** Each report's indexed note and name. Reports are immutable, so no entry goes stale. */
+const reportIndex = new WeakMap<Report, string>();
 
-/** Only a word start spans spaces: "bluebell" is in Blue Bell, but "berg" is not in Ober Grat. */
-export function isInName(trailName: string, word: string): boolean {
-    const { text, suffixes } = indexName(trailName);
-    return text.includes(word) || suffixes.includes(` ${word}`);
-}
-
-/** Each note, folded and without punctuation. Reports are immutable, so no entry goes stale. */
-const noteIndex = new WeakMap<Report, string>();
-
-function indexNote(report: Report): string {
-    const text = removePunctuation(foldText(report.note ?? ''));
-    noteIndex.set(report, text);
-    return text;
+function indexReport(report: Report): string {
+    const note = report.note === null ? '' : movePunctuationToEnd(foldText(report.note));
+    const indexedText = [note, indexName(report.trailName)].join(' ');
+    reportIndex.set(report, indexedText);
+    return indexedText;
 }
 
 /** Optional: `searchReports` indexes any report that it finds missing. */
 export function indexReports(reports: ReportList): void {
-    for (const report of reports) {
-        indexName(report.trailName);
-        if (report.note !== null && !noteIndex.has(report)) indexNote(report);
-    }
+    reports.filter((report) => !reportIndex.has(report)).forEach(indexReport);
 }
 
-function filterByWord(reports: ReportList, word: string, isLiteral: boolean): ReportList {
-    // Names repeat, so each is examined once.
-    const resultsByName = new Map<string, boolean>();
-    return reports.filter((report) => {
-        let isNameMatch = resultsByName.get(report.trailName);
-        if (isNameMatch === undefined) {
-            isNameMatch = isInName(report.trailName, word);
-            resultsByName.set(report.trailName, isNameMatch);
-        }
-        if (isNameMatch || report.note === null) return isNameMatch;
-        const noteText = isLiteral
-            ? foldText(report.note)
-            : (noteIndex.get(report) ?? indexNote(report));
-        return noteText.includes(word);
-    });
+export function hasWordStart(indexedText: string, word: string): boolean {
+    return indexedText.includes(WORD_START + word);
+}
+
+/** Only a word start spans spaces: "bluebell" is in Blue Bell, but "berg" is not in Ober Grat. */
+export function hasWord(indexedText: string, word: string): boolean {
+    const offset = indexedText.indexOf(word);
+    if (offset === -1) return false;
+    return offset < indexedText.indexOf(WORD_START) || hasWordStart(indexedText, word);
+}
+
+function filterByWord(reports: ReportList, word: string): ReportList {
+    return reports.filter((report) =>
+        hasWord(reportIndex.get(report) ?? indexReport(report), word),
+    );
 }
 
 export function searchReports(reports: ReportList, searchText: string): ReportList {
-    const { words, isLiteral } = parseQuery(searchText);
-    return words.reduce((matches, word) => filterByWord(matches, word, isLiteral), reports);
+    return parseQuery(searchText).words.reduce(filterByWord, reports);
 }

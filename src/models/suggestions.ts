@@ -1,7 +1,7 @@
 /** The known trails that the form offers. */
 
 import type { ReportList } from './reportList';
-import { isWordStartInName, parseQuery } from './search';
+import { hasWordStart, indexName, parseQuery } from './search';
 import { searchTrails, summarizeTrails, type TrailSummary } from './trail';
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -31,7 +31,9 @@ export function suggestTrails(trails: readonly TrailSummary[], searchText: strin
     const wordStartMatches: TrailSummary[] = [];
     const otherMatches: TrailSummary[] = [];
     for (const trail of searchTrails(trails, searchText)) {
-        const hasWordStarts = words.every((word) => isWordStartInName(trail.displayName, word));
+        const hasWordStarts = words.every((word) =>
+            hasWordStart(indexName(trail.displayName), word),
+        );
         (hasWordStarts ? wordStartMatches : otherMatches).push(trail);
         if (wordStartMatches.length === MAX_SUGGESTION_COUNT) break;
     }

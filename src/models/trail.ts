@@ -5,7 +5,7 @@ import memoize from '@emotion/memoize';
 import { addCalendarDays, compareText, createSortKey, type CalendarDate } from '../utils';
 import type { Condition } from './condition';
 import type { ReportList } from './reportList';
-import { isInName, parseQuery } from './search';
+import { hasWord, indexName, parseQuery } from './search';
 
 const MAX_NOTE_AGE_DAYS = 30;
 
@@ -65,7 +65,9 @@ export function searchTrails(
     searchText: string,
 ): readonly TrailSummary[] {
     const { words } = parseQuery(searchText);
-    return trails.filter((trail) => words.every((word) => isInName(trail.displayName, word)));
+    return trails.filter((trail) =>
+        words.every((word) => hasWord(indexName(trail.displayName), word)),
+    );
 }
 
 /** Returns the newest note, unless it is too much older than the latest report to describe it. */

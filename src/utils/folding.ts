@@ -56,6 +56,16 @@ export function removePunctuation(foldedText: string): string {
     return foldedText.replace(PUNCTUATION, '');
 }
 
+/** For "mt. hood (east)", returns "mt hood east . ( )". */
+export function movePunctuationToEnd(foldedText: string): string {
+    let punctuation = '';
+    const words = foldedText.replace(PUNCTUATION, (match) => {
+        punctuation += ` ${match}`;
+        return '';
+    });
+    return words + punctuation;
+}
+
 /** An apostrophe is part of its word: "devil's den" becomes "devils" and "den". */
 export function splitWords(foldedText: string): string[] {
     return foldedText.replaceAll("'", '').replace(PUNCTUATION, ' ').split(' ').filter(Boolean);

@@ -1,6 +1,8 @@
 /** Normalization of typed and pasted text, for storage and comparison. */
 
 const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
+// Anything but printable ASCII words, without a backtick, between single spaces.
+const IRREGULAR_TYPOGRAPHY = /[^ -_a-~]|^ | $| {2}/;
 const WHITESPACE_RUNS = /[\s\p{Cc}]+/gu;
 const INVISIBLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
 // Soft hyphen, zero-width space, word joiner and byte order mark. Other invisible characters
@@ -64,6 +66,7 @@ export function cleanSingleLine(text: string): string {
 
 /** Removes differences of spacing, invisible characters and typographic punctuation. */
 export function unifyTypography(text: string): string {
+    if (!IRREGULAR_TYPOGRAPHY.test(text)) return text;
     return collapseWhitespace(text.replace(INVISIBLE_CHARACTERS, ''))
         .replace(APOSTROPHE_VARIANTS, "'")
         .replace(QUOTE_VARIANTS, '"')
