@@ -1,7 +1,7 @@
 /** The form for a new report. The store owns its draft. */
 
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
 import { ReportForm, SaveButton, ScreenLayout } from '../components';
@@ -24,8 +24,12 @@ import JournalNotices from './JournalNotices';
 import StartOverButton from './StartOverButton';
 
 export default function AddReportScreen() {
+    const draftReportId = useJournal((state) => state.draftReportId);
+    const additionCount = useJournal((state) => state.additionCount);
+    // A save leaves this screen, so the next form waits until the previous tab has been drawn.
+    const isLeaving = useDeferredValue(additionCount) !== additionCount;
     // Each draft gets a new form, without the errors and scroll offsets of the last one.
-    return <DraftForm key={useJournal((state) => state.draftReportId)} />;
+    return isLeaving ? null : <DraftForm key={draftReportId} />;
 }
 
 function DraftForm() {
@@ -73,7 +77,9 @@ function DraftForm() {
         hasLeftSinceSave.current = false;
         const isSaved = await trackWrite(() => saveDraft(fields));
         // A user who left during the write and came back wants to log another report.
-        if (isSaved && !hasLeftSinceSave.current) navigation.goBack();
+        if (!isSaved || hasLeftSinceSave.current) return;
+        prefillTrailName('');
+        navigation.goBack();
     }
 
     return (

@@ -38,6 +38,13 @@ test('a save is announced', async () => {
     expect(getAnnouncements()).toEqual(['Report saved']);
 });
 
+test('starting over announces no error of the discarded form', async () => {
+    await renderApp();
+    await fillNewReport();
+    await pressButton('Start over');
+    expect(getAnnouncements()).toEqual([]);
+});
+
 test('a field error is announced', async () => {
     await renderApp(createMemoryStorage());
     await pressElement(screen.getByTestId('quick-add'));
