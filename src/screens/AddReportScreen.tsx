@@ -20,8 +20,7 @@ import {
     getRecentTrails,
     type ReportFields,
 } from '../models';
-import JournalNotices from './JournalNotices';
-import StartOverButton from './StartOverButton';
+import { JournalNotices, StartOverButton } from './parts';
 
 export default function AddReportScreen() {
     const draftReportId = useJournal((state) => state.draftReportId);

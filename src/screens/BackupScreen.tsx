@@ -7,8 +7,7 @@ import { BackupSummary, Button, Dialog, RestoreDialog, ScreenLayout } from '../c
 import { useJournal, useJournalActions, useToday } from '../hooks';
 import type { StackScreenProps } from '../navigation/routes';
 import type { BackupProblem, RestorePreview } from '../stores';
-import JournalNotices from './JournalNotices';
-import { useFailureMessage } from './useFailureMessage';
+import { JournalNotices, useFailureMessage } from './parts';
 
 type TaskResult = BackupProblem | RestorePreview | null;
 

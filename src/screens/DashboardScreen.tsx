@@ -18,9 +18,7 @@ import { countReportsOnDate } from '../models';
 import type { TabScreenProps } from '../navigation/routes';
 import { gap } from '../theme';
 import { formatDate } from '../utils';
-import JournalNotices from './JournalNotices';
-import LogReportButton from './LogReportButton';
-import { useReportCardActions } from './useReportCardActions';
+import { JournalNotices, LogReportButton, useReportCardActions } from './parts';
 
 export default function DashboardScreen({ navigation }: TabScreenProps<'Dashboard'>) {
     const reports = useFocusedJournal((state) => state.reports);

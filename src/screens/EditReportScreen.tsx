@@ -21,7 +21,7 @@ import {
 } from '../models';
 import type { StackScreenProps } from '../navigation/routes';
 import { gap } from '../theme';
-import JournalNotices from './JournalNotices';
+import { JournalNotices } from './parts';
 
 export default function EditReportScreen({ navigation, route }: StackScreenProps<'EditReport'>) {
     const { reportId } = route.params;

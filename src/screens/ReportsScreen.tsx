@@ -13,12 +13,14 @@ import {
 } from '../components';
 import { useFocusedJournal, useJournalActions, useSearchIndexing, useToday } from '../hooks';
 import { formatSubsetCount } from '../utils';
-import JournalNotices from './JournalNotices';
-import LogReportButton from './LogReportButton';
-import NoReportMatches from './NoReportMatches';
-import RenameTrailButton from './RenameTrailButton';
-import { useFilteredReports } from './useFilteredReports';
-import { useReportCardActions } from './useReportCardActions';
+import {
+    JournalNotices,
+    LogReportButton,
+    NoReportMatches,
+    RenameTrailButton,
+    useFilteredReports,
+    useReportCardActions,
+} from './parts';
 
 export default function ReportsScreen() {
     const reports = useFocusedJournal((state) => state.reports);

@@ -14,8 +14,7 @@ import { useDebouncedQuery, useFocusedJournal, useJournalActions, useToday } fro
 import { searchTrails, getTrails } from '../models';
 import type { TabScreenProps } from '../navigation/routes';
 import { formatSubsetCount } from '../utils';
-import JournalNotices from './JournalNotices';
-import LogReportButton from './LogReportButton';
+import { JournalNotices, LogReportButton } from './parts';
 
 export default function TrailsScreen({ navigation }: TabScreenProps<'Trails'>) {
     const reports = useFocusedJournal((state) => state.reports);

@@ -2,10 +2,10 @@
 
 import { useState } from 'react';
 
-import { IconButton, RenameTrailDialog } from '../components';
-import { useJournalActions } from '../hooks';
-import { summarizeTrails, type ReportList, type TrailSummary } from '../models';
-import { palette } from '../theme';
+import { IconButton, RenameTrailDialog } from '../../components';
+import { useJournalActions } from '../../hooks';
+import { summarizeTrails, type ReportList, type TrailSummary } from '../../models';
+import { palette } from '../../theme';
 import { useFailureMessage } from './useFailureMessage';
 
 interface RenameTrailButtonProps {
@@ -39,7 +39,6 @@ export default function RenameTrailButton({ allReports, trailKey }: RenameTrailB
             {snapshot && (
                 <RenameTrailDialog
                     {...snapshot}
-
                     failureMessage={failureMessage}
                     onRename={renameTrail}
                     onClose={() => setSnapshot(null)}

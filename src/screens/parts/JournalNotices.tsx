@@ -2,10 +2,10 @@
 
 import { useIsFocused } from '@react-navigation/native';
 
-import { Notice } from '../components';
-import { useJournal, useJournalActions } from '../hooks';
-import type { Report } from '../models';
-import { formatRelativeDate, getToday } from '../utils';
+import { Notice } from '../../components';
+import { useJournal, useJournalActions } from '../../hooks';
+import type { Report } from '../../models';
+import { formatRelativeDate, getToday } from '../../utils';
 import { useFailureMessage } from './useFailureMessage';
 
 const SUCCESS_MESSAGES = {

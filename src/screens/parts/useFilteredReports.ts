@@ -2,7 +2,7 @@
 
 import { useMemo } from 'react';
 
-import { useDebouncedQuery } from '../hooks';
+import { useDebouncedQuery } from '../../hooks';
 import {
     filterReports,
     findFilterOffer,
@@ -11,7 +11,7 @@ import {
     type ReportFilter,
     type ReportList,
     type SearchQuery,
-} from '../models';
+} from '../../models';
 
 interface FilteredReports {
     /** The search text that `matches` reflects. */

@@ -1,6 +1,6 @@
 /** Why the latest failed write failed, in the user's words. */
 
-import { useJournal } from '../hooks';
+import { useJournal } from '../../hooks';
 
 const MESSAGES_BY_CAUSE = {
     storage: "Couldn't save — storage unavailable",

@@ -3,11 +3,11 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Button, Dialog } from '../components';
-import { useJournal, useJournalActions } from '../hooks';
-import { CONDITION_STYLES, MAX_TRAIL_NAME_LENGTH, type ReportDraft } from '../models';
-import type { TabRoutes } from '../navigation/routes';
-import { cleanSingleLine, formatRelativeDate, getToday, truncateText } from '../utils';
+import { Button, Dialog } from '../../components';
+import { useJournal, useJournalActions } from '../../hooks';
+import { CONDITION_STYLES, MAX_TRAIL_NAME_LENGTH, type ReportDraft } from '../../models';
+import type { TabRoutes } from '../../navigation/routes';
+import { cleanSingleLine, formatRelativeDate, getToday, truncateText } from '../../utils';
 
 interface LogReportButtonProps {
     trailName?: string;

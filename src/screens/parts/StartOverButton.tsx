@@ -2,11 +2,11 @@
 
 import { useState } from 'react';
 
-import { Dialog, TextButton } from '../components';
-import { useJournalActions } from '../hooks';
-import type { ReportDraft } from '../models';
-import { maxFontScales } from '../theme';
-import { isBlank } from '../utils';
+import { Dialog, TextButton } from '../../components';
+import { useJournalActions } from '../../hooks';
+import type { ReportDraft } from '../../models';
+import { maxFontScales } from '../../theme';
+import { isBlank } from '../../utils';
 
 interface StartOverButtonProps {
     draft: ReportDraft;

@@ -3,9 +3,9 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useCallback } from 'react';
 
-import type { ReportCardProps } from '../components';
-import { useJournalActions } from '../hooks';
-import type { StackRoutes } from '../navigation/routes';
+import type { ReportCardProps } from '../../components';
+import { useJournalActions } from '../../hooks';
+import type { StackRoutes } from '../../navigation/routes';
 
 export function useReportCardActions(): Pick<ReportCardProps, 'onOpen' | 'onDelete'> {
     const navigation = useNavigation<NavigationProp<StackRoutes>>();

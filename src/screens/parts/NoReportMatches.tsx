@@ -2,10 +2,10 @@
 
 import { useMemo } from 'react';
 
-import { Button, EmptyState, NoMatches } from '../components';
-import { useJournalActions } from '../hooks';
-import { filterReports, findFilterOffer, type ReportList } from '../models';
-import { formatCount, isBlank } from '../utils';
+import { Button, EmptyState, NoMatches } from '../../components';
+import { useJournalActions } from '../../hooks';
+import { filterReports, findFilterOffer, type ReportList } from '../../models';
+import { formatCount, isBlank } from '../../utils';
 
 interface NoReportMatchesProps {
     allReports: ReportList;
