@@ -30,6 +30,7 @@ const message = 'The app makes no network requests.';
 module.exports = defineConfig([
     globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results']),
     expoConfig,
+    { rules: { curly: ['error', 'multi-line'] } },
     {
         files: ['App.tsx', 'index.ts', 'src/**/*.{ts,tsx}'],
         rules: {

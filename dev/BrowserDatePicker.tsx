@@ -28,8 +28,9 @@ export default function BrowserDatePicker({
                 onClick={({ currentTarget }) => currentTarget.showPicker()}
                 onChange={({ target }) => {
                     // `max` limits the calendar only, whereas native pickers never return a later date.
-                    if (isCalendarDate(target.value) && target.value <= maximumDate)
+                    if (isCalendarDate(target.value) && target.value <= maximumDate) {
                         onChange(target.value);
+                    }
                 }}
                 style={inputStyle}
             />

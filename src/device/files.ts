@@ -29,8 +29,9 @@ export async function saveFile(fileName: string, text: string): Promise<boolean>
     const file = directory.createFile(fileName, 'application/json');
     try {
         file.write(text);
-        if ((await file.text()) !== text)
+        if ((await file.text()) !== text) {
             throw new Error(`${fileName} differs from text when read back`);
+        }
     } catch (error) {
         // A partial file must not be mistaken for a backup.
         file.delete();

@@ -46,12 +46,14 @@ export function planRestore(storedReports: readonly Report[], backup: Backup): R
     }
     for (const report of backup.reports) {
         const stored = storedById.get(report.id);
-        if (!stored || report.updatedAt > stored.updatedAt) {
-            plan.reportsToWrite.push(report);
-            plan[stored?.deletedAt === null ? 'updatedCount' : 'newCount'] += 1;
-        } else if (stored.deletedAt !== null) {
-            plan.reportsToWrite.push({ ...stored, deletedAt: null });
+        const newest = stored && stored.updatedAt >= report.updatedAt ? stored : report;
+        // To the user, a soft-deleted report is gone, so it comes back as a new one.
+        if (!stored || stored.deletedAt !== null) {
+            plan.reportsToWrite.push({ ...newest, deletedAt: null });
             plan.newCount += 1;
+        } else if (newest === report) {
+            plan.reportsToWrite.push(report);
+            plan.updatedCount += 1;
         } else {
             plan.unchangedCount += 1;
         }

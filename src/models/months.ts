@@ -28,8 +28,9 @@ export function summarizeMonths(reports: ReportList): MonthSummary[] {
         }
         month.reportCount += 1;
     }
-    for (const { conditions } of months)
+    for (const { conditions } of months) {
         conditions.sort((first, second) => second.count - first.count);
+    }
     return months;
 }
 

@@ -5,9 +5,9 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import {
-    DashboardScreen,
     AddReportScreen,
     BackupScreen,
+    DashboardScreen,
     EditReportScreen,
     ReportsScreen,
     TrailsScreen,

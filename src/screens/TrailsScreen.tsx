@@ -11,7 +11,7 @@ import {
     VirtualList,
 } from '../components';
 import { useDebouncedQuery, useFocusedJournal, useJournalActions, useToday } from '../hooks';
-import { searchTrails, getTrails } from '../models';
+import { getTrails, searchTrails } from '../models';
 import type { TabScreenProps } from '../navigation/routes';
 import { formatSubsetCount } from '../utils';
 import { JournalNotices, LogReportButton } from './parts';

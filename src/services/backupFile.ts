@@ -65,8 +65,9 @@ function parseRows(rows: unknown[]): Report[] {
         const report = parseRow(row);
         if (!report) continue;
         const duplicate = reportsById.get(report.id);
-        if (!duplicate || report.updatedAt > duplicate.updatedAt)
+        if (!duplicate || report.updatedAt > duplicate.updatedAt) {
             reportsById.set(report.id, report);
+        }
     }
     return [...reportsById.values()];
 }

@@ -75,8 +75,9 @@ export function createActionContext(deviceStorage: KeyValueStorage): ActionConte
                 onProgress?.(writtenReports.length / reports.length);
             });
         } finally {
-            if (writtenReports.length > 0)
+            if (writtenReports.length > 0) {
                 store.setState((state) => transition(state, writtenReports));
+            }
         }
     }
 

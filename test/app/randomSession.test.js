@@ -54,11 +54,12 @@ class RandomSession {
         if (!this.submittedValues) return;
         const values = getFormValues({ includeHiddenElements: true });
         const isSaved = values.trailName === '';
-        if (isSaved)
+        if (isSaved) {
             this.conditionsByName.set(
                 this.submittedValues.trailName,
                 this.submittedValues.condition.toLowerCase(),
             );
+        }
         this.submittedValues = isSaved ? null : values;
     }
 

@@ -18,15 +18,17 @@ export const test = baseTest.extend({
     app: async ({ page, baseURL }, provideFixture) => {
         const violations = [];
         page.on('request', (request) => {
-            if (new URL(request.url()).origin !== baseURL)
+            if (new URL(request.url()).origin !== baseURL) {
                 violations.push(`Request to ${request.url()}`);
+            }
         });
         page.on('websocket', (socket) => violations.push(`WebSocket to ${socket.url()}`));
         page.on('pageerror', (error) => violations.push(error.message));
         page.on('console', (message) => {
             const isProblem = ['warning', 'error'].includes(message.type());
-            if (isProblem && !message.text().includes('injected render failure'))
+            if (isProblem && !message.text().includes('injected render failure')) {
                 violations.push(message.text());
+            }
         });
 
         await page.clock.install({ time: new Date(`${TODAY}T12:00-06:00`) });

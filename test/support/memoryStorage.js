@@ -25,8 +25,9 @@ export function createMemoryStorage(initialValues = {}) {
         async setItem(key, value) {
             const delayMs = storage.getWriteDelay(key);
             if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
-            if (storage.shouldFailWrite(key, value))
+            if (storage.shouldFailWrite(key, value)) {
                 throw new Error(`setItem failed for key '${key}'`);
+            }
             storage.writtenKeys.push(key);
             values.set(key, value);
         },

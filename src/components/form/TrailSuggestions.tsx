@@ -49,8 +49,9 @@ export default function TrailSuggestions({
 
     const orderedTrails = useMemo(() => {
         let visibleCount = countChipsInRow(trails, rowWidth, fontSize);
-        if (!isShort)
+        if (!isShort) {
             visibleCount += countChipsInRow(trails.slice(visibleCount), rowWidth, fontSize);
+        }
         const isVisible = suggestTrails(trails, '')
             .slice(0, visibleCount)
             .some(({ trailKey }) => trailKey === initialTrailKey);

@@ -3,7 +3,7 @@
 import { useScreenSize } from '../../hooks';
 import { createExcerpt, splitAtMatches, type SearchQuery, type TextSegment } from '../../models';
 import { palette, sizes, textStyles } from '../../theme';
-import { joinLines, estimateTextWidth } from '../../utils';
+import { estimateTextWidth, joinLines } from '../../utils';
 import { Typography } from '../common';
 import HighlightedText from './HighlightedText';
 

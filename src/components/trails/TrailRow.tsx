@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRowPress, useScreenSize } from '../../hooks';
 import { CONDITION_STYLES, getCurrentNote, type TrailSummary } from '../../models';
 import { gap, palette, sizes, surfaces } from '../../theme';
-import { joinLines, formatCount, formatRelativeDate, type CalendarDate } from '../../utils';
+import { formatCount, formatRelativeDate, joinLines, type CalendarDate } from '../../utils';
 import { Icon, Touchable, Typography } from '../common';
 import { ConditionBadge } from '../reports';
 

@@ -29,8 +29,9 @@ export default function NoReportMatches({ allReports, searchText }: NoReportMatc
     }
 
     function describeCause(): string {
-        if (hiddenCount > 0)
+        if (hiddenCount > 0) {
             return `A filter is hiding ${formatCount(hiddenCount, 'matching report')}.`;
+        }
         return findFilterOffer(searchText)
             ? 'Search looks in trail names and notes.'
             : 'Check the spelling, or try fewer words.';
