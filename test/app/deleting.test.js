@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
     advanceTime,
+    deleteByScreenReader,
     openTab,
     openTrail,
     pressButton,
@@ -20,13 +21,6 @@ function readDeletedNames() {
         .readJson('reports')
         .filter((report) => report.deletedAt !== null)
         .map((report) => report.trailName);
-}
-
-function deleteByScreenReader(cardIndex) {
-    fireEvent(getRows('report-card')[cardIndex], 'accessibilityAction', {
-        nativeEvent: { actionName: 'delete' },
-    });
-    return advanceTime(0);
 }
 
 function createTapEvent(pageX, timeStamp = Date.now()) {

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import {
     advanceTime,
+    deleteByScreenReader,
     pressButton,
     pressTestId,
     renderJournal,
@@ -55,9 +56,7 @@ test('a cancelled Delete keeps the report', async () => {
 test('a report opened while its deletion is pending is then shown as deleted', async () => {
     await pressButton('Back');
     storage.getWriteDelay = () => 1000;
-    fireEvent(screen.getByTestId('report-card'), 'accessibilityAction', {
-        nativeEvent: { actionName: 'delete' },
-    });
+    await deleteByScreenReader(0);
     await pressTestId('report-card');
     await advanceTime(1000);
     expectText('This report was deleted');

@@ -1,9 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
-import { flushPromises } from '../support/journal';
-import { createMemoryStorage } from '../support/memoryStorage';
-import { fillNewReport, pressButton, pressElement, renderApp } from '../support/renderApp';
+import {
+    deleteByScreenReader,
+    fillNewReport,
+    openTab,
+    pressButton,
+    renderApp,
+    renderJournal,
+} from '../support/renderApp';
 import { buildReport, buildReports } from '../support/reports';
 
 function getAnnouncements() {
@@ -16,23 +21,20 @@ function getAnnouncements() {
 
 test('the cairn is one sentence', async () => {
     const reports = [...buildReports(85, { date: '2026-01-01' }), ...buildReports(2)];
-    await renderApp(createMemoryStorage({ reports }));
+    await renderJournal(reports);
     expect(screen.getByRole('img', { name: '87 reports, 2 today' })).toBeOnTheScreen();
 });
 
 test('a card has a Delete action', async () => {
-    await renderApp(createMemoryStorage({ reports: [buildReport()] }));
-    await pressElement(screen.getByTestId('tab-reports'));
-    fireEvent(screen.getByTestId('report-card'), 'accessibilityAction', {
-        nativeEvent: { actionName: 'delete' },
-    });
-    await act(flushPromises);
+    await renderJournal([buildReport()]);
+    await openTab('reports');
+    await deleteByScreenReader(0);
     expect(screen.getByText('Your logbook is empty')).toBeOnTheScreen();
     expect(getAnnouncements()).toEqual(['Report deleted: Pine Ridge · Today']);
 });
 
 test('a save is announced', async () => {
-    await renderApp(createMemoryStorage());
+    await renderApp();
     await fillNewReport();
     await pressButton('Save');
     expect(getAnnouncements()).toEqual(['Report saved']);
@@ -46,15 +48,15 @@ test('starting over announces no error of the discarded form', async () => {
 });
 
 test('a field error is announced', async () => {
-    await renderApp(createMemoryStorage());
-    await pressElement(screen.getByTestId('quick-add'));
+    await renderApp();
+    await openTab('add');
     fireEvent(screen.getByLabelText('Trail name'), 'blur');
     expect(getAnnouncements()).toEqual(['Trail name: Enter a trail name']);
 });
 
 test('a disabled Save says what is missing', async () => {
-    await renderApp(createMemoryStorage());
-    await pressElement(screen.getByTestId('quick-add'));
+    await renderApp();
+    await openTab('add');
     expect(screen.getByHintText('Enter a trail name')).toHaveAccessibleName('Save');
 });
 

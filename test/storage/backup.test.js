@@ -161,10 +161,10 @@ describe('reading a file', () => {
 
     test('over 50 MB is refused before it is read', async () => {
         const journal = await openReports([]);
-        const file = { size: 50_000_001, bytes: jest.fn() };
+        const file = { size: 50_000_001, text: jest.fn() };
         journal.device.pickFile.mockResolvedValue(file);
         expect(await journal.previewRestore()).toBe('tooLarge');
-        expect(file.bytes).not.toHaveBeenCalled();
+        expect(file.text).not.toHaveBeenCalled();
     });
 });
 

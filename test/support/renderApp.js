@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import App from '../../App';
 import { createTestDevice, flushPromises } from './journal';
 import { createMemoryStorage } from './memoryStorage';
+import { getRows } from './screenContents';
 
 const appStateListeners = new Set();
 AppState.addEventListener.mockImplementation((_type, listener) => {
@@ -61,6 +62,13 @@ export function pressButton(name) {
 
 export function pressTestId(testId) {
     return pressElement(screen.getByTestId(testId));
+}
+
+export function deleteByScreenReader(cardIndex) {
+    fireEvent(getRows('report-card')[cardIndex], 'accessibilityAction', {
+        nativeEvent: { actionName: 'delete' },
+    });
+    return advanceTime(0);
 }
 
 export function openTab(name) {

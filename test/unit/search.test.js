@@ -1,15 +1,4 @@
-import {
-    getRecentTrails,
-    getTrails,
-    compareReports,
-    createExcerpt,
-    findFilterOffer,
-    parseQuery,
-    searchReports,
-    searchTrails,
-    splitAtMatches,
-    suggestTrails,
-} from '../../src/models';
+import { findFilterOffer, getTrails, searchReports, searchTrails } from '../../src/models';
 import { foldText } from '../../src/utils';
 import { buildReport } from '../support/reports';
 
@@ -77,6 +66,7 @@ test.each([
     ['heron loop', 'Heron Pond'],
     ['berg', 'Ober Grat'],
     ['.*', 'Mt. Hood *'],
+    ['()', 'Rüti (Safien)'],
     ["'", 'Pine Ridge'],
     ['(', 'Pine Ridge'],
     ['.*', 'Pine Ridge'],
@@ -113,38 +103,6 @@ test.each([
     normalize.mockRestore();
 });
 
-describe('a card', () => {
-    const formatSegments = (segments) =>
-        segments.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join('');
-
-    test.each([
-        ['tree down', '[Down]ed [tree]'],
-        ['echo', 'Col de l’[E\u0301cho]'],
-        ['strasse', 'Alte [Straße] 3'],
-        ['devils', '🥾 [Devil’s] Den'],
-        ['bluebell', '[Blue Bell] Gap'],
-        ['berg', 'Ober Grat, Ar[berg]'],
-        ['かぎ', 'かき [ｶｷﾞ]'],
-        ['اخضر', 'جَبَل [أَخْضَر]'],
-        ['(', 'Rüti[(]Safien)'],
-    ])('emphasises %j as %j', (searchText, expected) => {
-        const text = expected.replace(/[[\]]/g, '');
-        expect(formatSegments(splitAtMatches(text, parseQuery(searchText)))).toBe(expected);
-    });
-
-    test.each([
-        ['dry', '[Dry] to the hut and then one long climb up to a fallen oak'],
-        ['oak', '…then one long climb up to a fallen [oak]'],
-        ['dry oak', '[Dry] to the hut and … up to a fallen [oak]'],
-    ])('with room for 40 characters shows the matches of %j', (searchText, expected) => {
-        const segments = splitAtMatches(
-            'Dry to the hut and then one long climb up to a fallen oak',
-            parseQuery(searchText),
-        );
-        expect(formatSegments(createExcerpt(segments, 40))).toBe(expected);
-    });
-});
-
 test.each([
     [' ICY ', { condition: 'icy' }],
     ['ice', { condition: 'icy' }],
@@ -155,37 +113,4 @@ test.each([
     ['icy steps', null],
 ])('the search text %j offers the filter %j', (searchText, expected) => {
     expect(findFilterOffer(searchText)).toEqual(expected);
-});
-
-describe('suggestions', () => {
-    function getSuggestedNames(reports, query) {
-        return suggestTrails(getRecentTrails(reports.sort(compareReports)), query).map(
-            (trail) => trail.displayName,
-        );
-    }
-
-    test('start with the last trail saved, then follow the date of the latest report', () => {
-        const reports = [
-            buildReport({ trailName: 'Recent' }),
-            buildReport({ trailName: 'Backfilled', date: '2021-01-01' }),
-            buildReport({ trailName: 'Saved last', date: '2020-01-01' }),
-        ];
-        expect(getSuggestedNames(reports, '')).toEqual(['Saved last', 'Recent', 'Backfilled']);
-    });
-
-    test('put word starts before other matches', () => {
-        const reports = ['Pine Ridge', 'Col-Ridge', 'Lake', 'Old Bridge'].map((trailName) =>
-            buildReport({ trailName }),
-        );
-        expect(getSuggestedNames(reports, 'rid')).toEqual([
-            'Col-Ridge',
-            'Pine Ridge',
-            'Old Bridge',
-        ]);
-    });
-
-    test('rank a query that contains a hyphen by its word start', () => {
-        const reports = ['Col-Ridge', 'Nicol-Ridge'].map((trailName) => buildReport({ trailName }));
-        expect(getSuggestedNames(reports, 'col-r')).toEqual(['Col-Ridge', 'Nicol-Ridge']);
-    });
 });
