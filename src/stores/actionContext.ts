@@ -25,8 +25,10 @@ export interface ActionContext {
     showToast: (toast: Toast) => void;
     /** Runs `task` after every task that was enqueued before it has settled. */
     enqueueTask: <Result>(task: () => Result | Promise<Result>) => Promise<Result>;
-    /** Enqueues a write that the user requested. A failure shows a toast and resolves to false. */
-    enqueueUserWrite: (task: () => Promise<void>) => Promise<boolean>;
+    /** A failure sets `failureCause` and resolves to false. The caller's dialog must show it. */
+    enqueueWrite: (task: () => Promise<void>) => Promise<boolean>;
+    /** Like `enqueueWrite`, but a failure also shows a toast, on whichever screen is open. */
+    enqueueWriteWithToast: (task: () => Promise<void>) => Promise<boolean>;
     /** Writes `reports`, then applies `transition` to those written, also after a failure. */
     commitReports: (
         reports: readonly Report[],
@@ -51,16 +53,21 @@ export function createActionContext(deviceStorage: KeyValueStorage): ActionConte
         );
     }
 
-    async function enqueueUserWrite(task: () => Promise<void>): Promise<boolean> {
+    async function enqueueWrite(task: () => Promise<void>): Promise<boolean> {
         store.setState({ toast: null });
         try {
             await mutex.runExclusive(task);
             return true;
         } catch (error) {
             store.setState({ failureCause: error instanceof StorageError ? 'storage' : 'app' });
-            showToast('writeFailed');
             return false;
         }
+    }
+
+    async function enqueueWriteWithToast(task: () => Promise<void>): Promise<boolean> {
+        const isWritten = await enqueueWrite(task);
+        if (!isWritten) showToast('writeFailed');
+        return isWritten;
     }
 
     async function commitReports(
@@ -88,7 +95,8 @@ export function createActionContext(deviceStorage: KeyValueStorage): ActionConte
         draftRepository: new DraftRepository(storage),
         showToast,
         enqueueTask: (task) => mutex.runExclusive(task),
-        enqueueUserWrite,
+        enqueueWrite,
+        enqueueWriteWithToast,
         commitReports,
     };
 }

@@ -43,7 +43,7 @@ export function createBackupActions(
         repository,
         showToast,
         enqueueTask,
-        enqueueUserWrite,
+        enqueueWrite,
         commitReports,
     }: ActionContext,
     device: Pick<Device, 'saveFile' | 'pickFile'>,
@@ -102,7 +102,7 @@ export function createBackupActions(
         backup: Backup,
         onProgress?: (fraction: number) => void,
     ): Promise<boolean> {
-        return enqueueUserWrite(async () => {
+        return enqueueWrite(async () => {
             const plan = planRestore(repository.getReports(), backup);
             // First, because a rerun after a kill can no longer tell that the journal was empty.
             await recordRestore(backup, plan);

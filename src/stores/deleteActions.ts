@@ -21,7 +21,7 @@ async function startDelay(delayMs: number): Promise<void> {
 }
 
 export function createDeleteActions(context: ActionContext): DeleteActions {
-    const { store, enqueueUserWrite, commitReports } = context;
+    const { store, enqueueWriteWithToast, commitReports } = context;
     const idsWithUndoRequest = new Set<string>();
     let undoTimer: ReturnType<typeof setTimeout> | undefined;
     let pendingWriteCount = 0;
@@ -35,7 +35,7 @@ export function createDeleteActions(context: ActionContext): DeleteActions {
     async function writeWithinUndoWindow(task: () => Promise<void>): Promise<boolean> {
         clearTimeout(undoTimer);
         pendingWriteCount += 1;
-        const isWritten = await enqueueUserWrite(task);
+        const isWritten = await enqueueWriteWithToast(task);
         pendingWriteCount -= 1;
         if (pendingWriteCount === 0 && store.getState().undoableReports.length > 0) {
             undoTimer = setTimeout(closeUndoWindow, UNDO_TIMEOUT_MS);

@@ -23,7 +23,14 @@ export interface SaveActions {
 }
 
 export function createSaveActions(
-    { store, repository, showToast, enqueueUserWrite, commitReports }: ActionContext,
+    {
+        store,
+        repository,
+        showToast,
+        enqueueWrite,
+        enqueueWriteWithToast,
+        commitReports,
+    }: ActionContext,
     device: Pick<Device, 'createId' | 'playHaptic'>,
 ): SaveActions {
     function notifySuccess(toast: Toast): void {
@@ -33,7 +40,7 @@ export function createSaveActions(
     }
 
     function addReport(fields: ReportFields, reportId?: string): Promise<boolean> {
-        return enqueueUserWrite(async () => {
+        return enqueueWriteWithToast(async () => {
             const id = reportId ?? device.createId();
             await commitReports(
                 [createReport(id, fields, repository.createTimestamp())],
@@ -44,7 +51,7 @@ export function createSaveActions(
     }
 
     function updateReport(reportId: string, fields: ReportFields): Promise<boolean> {
-        return enqueueUserWrite(async () => {
+        return enqueueWriteWithToast(async () => {
             const report = findReport(store.getState().reports, reportId);
             if (!report) return;
             const editedReport = applyReportEdit(report, fields, repository.createTimestamp());
@@ -54,7 +61,7 @@ export function createSaveActions(
     }
 
     function renameTrail(trailKey: string, trailName: string): Promise<boolean> {
-        return enqueueUserWrite(async () => {
+        return enqueueWrite(async () => {
             const newKey = getTrailKey(trailName);
             const isMerge =
                 newKey !== trailKey &&

@@ -8,7 +8,7 @@ import { pickFile, saveFile } from '../../src/device/files';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { advanceTime, pressButton, pressTestId, renderApp, restartApp } from '../support/renderApp';
 import { buildBackupText, buildReports, NOW } from '../support/reports';
-import { expectNoText, expectText } from '../support/screenContents';
+import { expectNoText, expectText, STORAGE_FAILURE_MESSAGE } from '../support/screenContents';
 
 const CANCEL_ERROR = {
     code: Platform.select({ android: 'ERR_PICKER_CANCELLED', ios: 'ERR_FILE_PICKING_CANCELLED' }),
@@ -163,6 +163,12 @@ describe('on a new phone', () => {
             await pressTestId('dialog-confirm');
             await advanceTime(500);
             expect(screen.getByLabelText('Restoring')).toHaveAccessibilityValue({ now: 80 });
+        });
+
+        test('that fails names the cause once', async () => {
+            storage.shouldFailWrite = () => true;
+            await pressTestId('dialog-confirm');
+            expect(screen.getAllByText(STORAGE_FAILURE_MESSAGE)).toHaveLength(1);
         });
 
         test('that fails part-way says so, and finishes on a retry', async () => {

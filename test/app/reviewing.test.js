@@ -175,10 +175,10 @@ describe('renaming a trail', () => {
         expect(getCardNames()).toEqual(Array(5).fill('Pine Ridge'));
     });
 
-    test('says so when a write fails', async () => {
+    test('says so once when a write fails', async () => {
         storage.shouldFailWrite = () => true;
         typeText('New name', 'Fir Ridge');
         await pressTestId('dialog-confirm');
-        expectText(/storage unavailable.*Try again to finish/);
+        expect(screen.getByText(/storage unavailable/)).toHaveTextContent(/Try again to finish/);
     });
 });
