@@ -1,7 +1,7 @@
 /** The form for a new report. The store owns its draft. */
 
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
 import { ReportForm, SaveButton, ScreenLayout } from '../components';
@@ -25,13 +25,19 @@ import { JournalNotices, StartOverButton } from './parts';
 export default function AddReportScreen() {
     const draftReportId = useJournal((state) => state.draftReportId);
     const additionCount = useJournal((state) => state.additionCount);
-    // A save leaves this screen, so the next form waits until the previous tab has been drawn.
-    const isLeaving = useDeferredValue(additionCount) !== additionCount;
+    const [willGoBack, setWillGoBack] = useState(false);
+    // When a save leaves this screen, the next form waits until the previous tab has been drawn.
+    const isLeaving = useDeferredValue(additionCount) !== additionCount && willGoBack;
     // Each draft gets a new form, without the errors and scroll offsets of the last one.
-    return isLeaving ? null : <DraftForm key={draftReportId} />;
+    return isLeaving ? null : <DraftForm key={draftReportId} onWillGoBackChange={setWillGoBack} />;
 }
 
-function DraftForm() {
+interface DraftFormProps {
+    /** True from Save until the user leaves: a successful write then returns to the previous tab. */
+    onWillGoBackChange: (willGoBack: boolean) => void;
+}
+
+function DraftForm({ onWillGoBackChange }: DraftFormProps) {
     const navigation = useNavigation();
     const reports = useFocusedJournal((state) => state.reports);
     const trails = useMemo(() => getRecentTrails(reports), [reports]);
@@ -57,6 +63,7 @@ function DraftForm() {
     });
     const handleScreenBlur = useEffectEvent(() => {
         hasLeftSinceSave.current = true;
+        onWillGoBackChange(false);
         Keyboard.dismiss();
         const isUnchanged = areCleanedDraftsEqual(form.draft, blankDraft);
         // The prefilled name lasts only as long as a draft that began with it.
@@ -74,6 +81,7 @@ function DraftForm() {
 
     async function saveReport(fields: ReportFields): Promise<void> {
         hasLeftSinceSave.current = false;
+        onWillGoBackChange(true);
         const isSaved = await trackWrite(() => saveDraft(fields));
         // A user who left during the write and came back wants to log another report.
         if (!isSaved || hasLeftSinceSave.current) return;

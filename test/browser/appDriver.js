@@ -99,6 +99,18 @@ export class AppDriver {
         });
     }
 
+    /** Keeps every write pending. Returns a function that completes them. */
+    async holdWrites() {
+        const release = await this.page.evaluateHandle(() => {
+            const { setItem } = Storage.prototype;
+            const { promise, resolve } = Promise.withResolvers();
+            Storage.prototype.setItem = (key, value) =>
+                promise.then(() => setItem.call(localStorage, key, value));
+            return resolve;
+        });
+        return () => release.evaluate((resolve) => resolve());
+    }
+
     async pickFile(contents) {
         const fileChooser = this.page.waitForEvent('filechooser');
         await this.getButton('Restore from a file').click();

@@ -9,6 +9,20 @@ function isClipped(element) {
     );
 }
 
+/** Starts counting the frames that show no screen's heading. Returns a getter. */
+async function recordBlankFrames(page) {
+    const counter = await page.evaluateHandle(() => {
+        const result = { count: 0 };
+        const isVisible = (element) => element.checkVisibility({ visibilityProperty: true });
+        requestAnimationFrame(function checkFrame() {
+            if (![...document.querySelectorAll('h1')].some(isVisible)) result.count += 1;
+            requestAnimationFrame(checkFrame);
+        });
+        return result;
+    });
+    return () => counter.evaluate(({ count }) => count);
+}
+
 test('with no trail to offer, the trail name takes focus', async ({ app }) => {
     await app.openApp();
     await app.getElement('quick-add').click();
@@ -87,6 +101,17 @@ test.describe('with known trails', () => {
         await app.pauseClock();
         await app.doubleTap(app.getButton('Save'));
         await app.expectCounts(6, 6);
+    });
+
+    test('a form that was reopened during a slow save never goes blank', async ({ app, page }) => {
+        const completeWrites = await app.holdWrites();
+        await app.addReport({ trailName: 'Lake 22' });
+        await app.openTab('trails');
+        await app.openTab('add');
+        const countBlankFrames = await recordBlankFrames(page);
+        await completeWrites();
+        await expect(app.getText('Report saved')).toBeVisible();
+        expect(await countBlankFrames()).toBe(0);
     });
 
     test('a note over the limit is kept whole and blocks Save', async ({ app }) => {
