@@ -49,7 +49,7 @@ export function planRestore(storedReports: readonly Report[], backup: Backup): R
         const newest = stored && stored.updatedAt >= report.updatedAt ? stored : report;
         // To the user, a soft-deleted report is gone, so it comes back as a new one.
         if (!stored || stored.deletedAt !== null) {
-            plan.reportsToWrite.push({ ...newest, deletedAt: null });
+            plan.reportsToWrite.push(stored ? { ...newest, deletedAt: null } : report);
             plan.newCount += 1;
         } else if (newest === report) {
             plan.reportsToWrite.push(report);
